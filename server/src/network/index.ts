@@ -1,0 +1,2 @@
+export { operatorSchema, type OperatorFile } from './operatorSchema';
+export * from './types';
