@@ -1,8 +1,13 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, searchBySchema } from './common';
+import { LINE_STATES } from '../vocabulary';
+import { idSchema, instantSchema, languageSchema, named, searchBySchema } from './common';
 
 export const detourQuerySchema = z.object({ from: idSchema, to: idSchema });
 export type DetourQuery = z.infer<typeof detourQuerySchema>;
+
+const throughSchema = z
+  .array(z.object({ stationId: z.string(), lineId: z.string() }))
+  .describe('Where the vehicle runs on to another line, with the rider staying aboard');
 
 export const detourLegSchema = z.object({
   mode: z.enum(['rail', 'walk']),
@@ -11,7 +16,9 @@ export const detourLegSchema = z.object({
   from: z.string(),
   to: z.string(),
   minutes: z.int(),
+  waitMin: z.int().optional().describe('The change before this leg. Legs and changes add up to `totalMin`'),
   meters: z.int().optional(),
+  through: throughSchema.optional(),
   substitute: z.boolean(),
 });
 export type DetourLeg = z.infer<typeof detourLegSchema>;
@@ -24,6 +31,16 @@ export const detourRouteSchema = z.object({
 });
 export type DetourRoute = z.infer<typeof detourRouteSchema>;
 
+export const diagramQuerySchema = z.object({
+  line: idSchema,
+  from: idSchema.describe('A station of `line`'),
+  substitute: idSchema,
+  to: idSchema.describe('A station of `substitute`'),
+  closed: z.enum(['none', 'one', 'both']).describe('On how many sides of `from` the line is suspended'),
+  lang: languageSchema,
+});
+export type DiagramQuery = z.infer<typeof diagramQuerySchema>;
+
 export const journeyQuerySchema = detourQuerySchema.extend({
   at: instantSchema,
   by: searchBySchema,
@@ -31,14 +48,41 @@ export const journeyQuerySchema = detourQuerySchema.extend({
 });
 export type JourneyQuery = z.infer<typeof journeyQuerySchema>;
 
-export const journeyLegSchema = z.object({
-  mode: z.enum(['rail', 'bus', 'walk']),
-  lineId: z.string().optional(),
+const stretch = {
   from: z.string(),
   to: z.string(),
-  depTime: instantSchema,
-  arrTime: instantSchema,
+  depTime: instantSchema.describe('Any delay included'),
+  arrTime: instantSchema.describe('Any delay included'),
+};
+
+const walkLegSchema = z.object({ mode: z.literal('walk'), ...stretch, meters: z.int() });
+export type WalkLeg = z.infer<typeof walkLegSchema>;
+
+const rideLegSchema = z.object({
+  mode: z.enum(['rail', 'bus']),
+  lineId: z.string().describe('The line by which it leaves'),
+  ...stretch,
+  trainId: z.string(),
+  type: z.string().describe('A service type of the catalog'),
+  destinationId: z.string(),
+  depPlatform: z.string().nullable(),
+  arrPlatform: z.string().nullable(),
+  delayMin: z.int().nullable(),
+  stops: z.array(z.object({ stationId: z.string(), time: instantSchema })).describe('The calls on the way'),
+  through: throughSchema,
+  tightChange: z.boolean().describe('The change onto it leaves a minute or less to spare'),
+  disruption: z
+    .object({ lineId: z.string(), state: z.enum(LINE_STATES).exclude(['normal']) })
+    .nullable()
+    .describe('The worst disrupted line that it runs over'),
+  express: z
+    .object({ ...named, ...stretch, special: z.boolean().describe('The seat search leaves it out') })
+    .nullable()
+    .describe('The part of the leg that is a limited express'),
 });
+export type RideLeg = z.infer<typeof rideLegSchema>;
+
+export const journeyLegSchema = z.discriminatedUnion('mode', [walkLegSchema, rideLegSchema]);
 export type JourneyLeg = z.infer<typeof journeyLegSchema>;
 
 export const journeySchema = z.object({
