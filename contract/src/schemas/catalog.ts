@@ -53,7 +53,11 @@ export type Link = z.infer<typeof linkSchema>;
 
 export const catalogSchema = z.object({
   version: z.string().describe('The same in every language'),
-  operator: z.object({ ...named, timeZone: z.string() }),
+  operator: z.object({
+    ...named,
+    timeZone: z.string(),
+    zoneRules: z.string().describe("That zone in moment-timezone's packed form, so the app ships no others"),
+  }),
   lines: z.array(lineSchema),
   partnerLines: z.array(lineSchema),
   busLines: z.array(lineSchema),
