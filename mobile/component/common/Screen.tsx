@@ -1,0 +1,71 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '@/theme/tokens';
+
+/** The room to leave under a screen's last row. In a tab, the tab bar already clears the home bar. */
+export function useBottomClearance(): number {
+  const insets = useSafeAreaInsets();
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  return spacing.gutter + (inTab ? 0 : insets.bottom);
+}
+
+interface ScreenProps {
+  header: ReactNode;
+  children: ReactNode;
+  /** Stays below the content: the screen's main button. */
+  footer?: ReactNode;
+  /** False where the content is a list that scrolls itself, and sets its own gutters. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Turns on pull to refresh. */
+  onRefresh?(): PromiseLike<unknown>;
+}
+
+export function Screen({
+  header,
+  children,
+  footer,
+  scroll = true,
+  scrollRef,
+  onRefresh,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const clearance = useBottomClearance();
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await onRefresh?.();
+    setRefreshing(false);
+  }
+
+  return (
+    <View className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
+      {header}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+        >
+          <View
+            className="gap-gap px-gutter pt-1"
+            style={{ paddingBottom: footer ? spacing.gap : clearance }}
+          >
+            {children}
+          </View>
+        </ScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer ? (
+        <View className="gap-1 px-gutter pt-2" style={{ paddingBottom: clearance }}>
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}

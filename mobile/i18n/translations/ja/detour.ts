@@ -1,0 +1,3 @@
+import type { detour as english } from '../en/detour';
+
+export const detour: typeof english = {};

@@ -1,0 +1,3 @@
+import type { station as english } from '../en/station';
+
+export const station: typeof english = {};

@@ -1,0 +1,3 @@
+import type { top as english } from '../en/top';
+
+export const top: typeof english = {};

@@ -1,0 +1,18 @@
+import type { Catalog } from '@noriba/contract';
+import moment, { type Moment } from 'moment';
+import type {} from 'moment-timezone';
+// The build without data: the catalog brings the one zone that the app needs.
+import 'moment-timezone/moment-timezone';
+
+export type Zone = Pick<Catalog['operator'], 'timeZone' | 'zoneRules'>;
+
+let loadedRules = '';
+
+/** An instant in the operator's zone. Text without an offset is read as wall time there. */
+export function zoned(instant: string | number, zone: Zone): Moment {
+  if (zone.zoneRules !== loadedRules) {
+    moment.tz.add(zone.zoneRules);
+    loadedRules = zone.zoneRules;
+  }
+  return moment.tz(instant, zone.timeZone);
+}
