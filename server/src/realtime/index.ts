@@ -1,0 +1,3 @@
+export { createFeeds } from './createFeeds';
+export { decodeFeed } from './decodeFeed';
+export * from './types';
