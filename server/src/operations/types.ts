@@ -1,6 +1,8 @@
 import type { LineState } from '@noriba/contract';
+import type { Transaction } from '../db';
 import type { Feature } from '../feature';
 import type { Crossing, Day, Formation, Instant, Line, Run, Station } from '../network';
+import type { DatedRun } from '../realtime';
 import type { Suspension } from '../status';
 
 /** One call of a train, as it stands now. */
@@ -20,6 +22,8 @@ export interface Call {
   /** A train cut short here still arrives; one that starts here instead still departs. */
   arrivalCancelled: boolean;
   departureCancelled: boolean;
+  /** It doesn't run from here to the next call. Riders stay aboard through a call that is only skipped. */
+  onwardCancelled: boolean;
 }
 
 /** A run on one service date, with everything known about it laid over the timetable. */
@@ -51,13 +55,31 @@ export interface Sighting {
   cars: number | null;
 }
 
+/** One value for each hop from one call to a later one. */
+export interface StretchChange<Value> {
+  fromCall: number;
+  toCall: number;
+  value: Value;
+}
+
+/** Changes to one run on one date, to be made in this order. */
+export interface RunChanges<Value> extends DatedRun {
+  changes: readonly StretchChange<Value>[];
+}
+
+/** `runs` is null when alerts have changed, begun or ended, which may concern any train. */
+export type CancellationHook = (tx: Transaction, runs: readonly DatedRun[] | null) => Promise<void>;
+
 /** The timetable as it runs now. Boards, positions, express search and routing all ask here. */
 export interface Operations extends Feature {
   /** Changes whenever any answer below may have, but for the mere passing of time. */
   revision(): number;
   train(run: Run, day: Day): Train;
   trainById(id: string): Train | null;
-  /** The trains whose times or calls differ from the timetable: late, cancelled in any part, or added. */
+  /**
+   * The trains whose times or calls differ from the timetable: late, cancelled in any part, or added.
+   * It is the same array until any train changes; so is `closures`, until they do.
+   */
   alteredTrains(day: Day): readonly Train[];
   closures(): readonly Closure[];
   /** Whether the train would meet a closed section between two of its calls. */
@@ -65,4 +87,15 @@ export interface Operations extends Feature {
   lineState(line: Line): LineState;
   /** By train id. Trains seen too long ago, or long since arrived, are left out. */
   sightings(): ReadonlyMap<string, Sighting>;
+
+  /** The operator's word: true cancels a stretch, and false takes that back. */
+  setCancelled(tx: Transaction, runs: readonly RunChanges<boolean>[]): Promise<void>;
+  /** What the operator has posted for a run: whether each hop is cancelled, and the formation. */
+  postedFor(run: DatedRun): { cancelled: boolean[]; formationId: string | null };
+  /** A formation is assigned to a whole run, whatever the stretch. */
+  setFormations(tx: Transaction, runs: readonly RunChanges<Formation>[]): Promise<void>;
+  /** The hook runs inside the transaction that stores the change. */
+  whenCancellationsChange(hook: CancellationHook): void;
+  /** Trains with their cancellations as the transaction sees them. Memory may trail by a moment. */
+  trainsAsStored(tx: Transaction, runs: readonly DatedRun[]): Promise<Train[]>;
 }
