@@ -69,6 +69,20 @@ CREATE TABLE "notice_log" (
 	"watch_state" text
 );
 --> statement-breakpoint
+CREATE TABLE "alert_cuts" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"cuts" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "run_facts" (
+	"kind" text NOT NULL,
+	"date" date NOT NULL,
+	"train_no" text NOT NULL,
+	"fact" jsonb NOT NULL,
+	"revision" bigserial NOT NULL,
+	CONSTRAINT "run_facts_kind_date_train_no_pk" PRIMARY KEY("kind","date","train_no")
+);
+--> statement-breakpoint
 ALTER TABLE "past_subscriptions" ADD CONSTRAINT "past_subscriptions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_notices" ADD CONSTRAINT "held_notices_notice_id_notice_log_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notice_log"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_log" ADD CONSTRAINT "notice_log_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -78,6 +92,7 @@ CREATE INDEX "past_subscriptions_through" ON "past_subscriptions" USING btree ("
 CREATE INDEX "notice_log_lines" ON "notice_log" USING btree ("id") WHERE device_id is null;--> statement-breakpoint
 CREATE INDEX "notice_log_device" ON "notice_log" USING btree ("device_id","id");--> statement-breakpoint
 CREATE INDEX "notice_log_collapse" ON "notice_log" USING btree ("collapse_key","id");--> statement-breakpoint
+CREATE INDEX "run_facts_revision" ON "run_facts" USING btree ("kind","revision");--> statement-breakpoint
 CREATE VIEW "public"."subscription_periods" AS (
   select id as device_id, push_channel_id, language, line_ids, quiet_start, quiet_end,
     after_notice, 2147483647 as through_notice
