@@ -28,6 +28,11 @@ export function closuresAt(
   return { value: { list, byGap }, turningPoints: [start, end, ...estimates] };
 }
 
+/** Whether a closure stops a train that leaves one call and reaches the next at these times. */
+export function isClosedDuring({ since, until }: Closure, departure: Instant, arrival: Instant): boolean {
+  return departure < until && arrival > since;
+}
+
 export function meetsClosure(
   { byGap }: Closures,
   { run, calls }: Train,
@@ -36,8 +41,8 @@ export function meetsClosure(
 ): boolean {
   if (byGap.size === 0) return false;
   for (let hop = fromCall; hop < Math.min(toCall, calls.length - 1); hop++) {
-    const isClosedThen = ({ since, until }: Closure): boolean =>
-      calls[hop].expectedDeparture < until && calls[hop + 1].expectedArrival > since;
+    const isClosedThen = (closure: Closure): boolean =>
+      isClosedDuring(closure, calls[hop].expectedDeparture, calls[hop + 1].expectedArrival);
     if (run.pattern.hops[hop].crossings.some(({ gap }) => byGap.get(gap.index)?.some(isClosedThen)))
       return true;
   }

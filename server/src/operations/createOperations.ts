@@ -88,8 +88,9 @@ export function createOperations(
     lineState: (line) => status.stateOf(line),
     sightings,
     setCancelled: cancellations.setByOperator,
+    postedRuns: () => [...cancellations.byOperator.entries(), ...formations.entries()],
     postedFor: (dated) => ({
-      cancelled: hopValues(dated.run, cancellations.byOperator(dated)?.stretches).map(Boolean),
+      cancelled: hopValues(dated.run, cancellations.byOperator.get(dated)?.stretches).map(Boolean),
       formationId: formations.get(dated)?.id ?? null,
     }),
     async setFormations(tx, runs) {

@@ -1,4 +1,5 @@
 export { isCancelledBetween } from './cancellations/cancellation';
+export { isClosedDuring } from './closures';
 export { createOperations } from './createOperations';
 export { reservationUrl } from './reservationUrl';
 export { createRunStore } from './runStore';

@@ -90,6 +90,8 @@ export interface Operations extends Feature {
 
   /** The operator's word: true cancels a stretch, and false takes that back. */
   setCancelled(tx: Transaction, runs: readonly RunChanges<boolean>[]): Promise<void>;
+  /** The runs for which the operator has posted a cancellation or a formation. Some appear twice. */
+  postedRuns(): DatedRun[];
   /** What the operator has posted for a run: whether each hop is cancelled, and the formation. */
   postedFor(run: DatedRun): { cancelled: boolean[]; formationId: string | null };
   /** A formation is assigned to a whole run, whatever the stretch. */

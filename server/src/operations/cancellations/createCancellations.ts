@@ -7,7 +7,7 @@ import type { Day, Run } from '../../network';
 import type { DatedRun, Feeds } from '../../realtime';
 import { serviceCutsOf } from '../../status';
 import { readTripUpdates } from '../reportedTrains';
-import { createRunStore } from '../runStore';
+import { createRunStore, type RunStore } from '../runStore';
 import { timedMemo } from '../timedMemo';
 import type { CancellationHook, RunChanges } from '../types';
 import { cancelsAnything, reviseCancellation, type Cancellation } from './cancellation';
@@ -21,7 +21,7 @@ export interface Cancellations {
   /** Another array whenever an alert that cancels trains begins, changes or ends. */
   currentCuts(): readonly CutInForce[];
   of(run: DatedRun): Cancellation[];
-  byOperator(run: DatedRun): Cancellation | undefined;
+  byOperator: Pick<RunStore<Cancellation>, 'get' | 'entries'>;
   runsAffected(day: Day): Run[];
   read(tx: Transaction, runs: readonly DatedRun[]): Promise<Cancellation[][]>;
   setByOperator(tx: Transaction, runs: readonly RunChanges<boolean>[]): Promise<void>;
@@ -95,7 +95,7 @@ export function createCancellations(core: Core, feeds: Feeds, onChange: () => vo
     currentCuts,
     hooks,
     chores: [followAlertPeriods, operatorStore.purge, feedStore.purge],
-    byOperator: operatorStore.get,
+    byOperator: operatorStore,
     of: (run) =>
       [operatorStore.get(run), feedStore.get(run), cancellationFromCuts(calendar, currentCuts(), run)].filter(
         cancelsAnything,
