@@ -1,0 +1,74 @@
+import { setupListeners } from '@reduxjs/toolkit/query/react';
+import { selectCatalog } from '@/store/catalogSlice';
+import { clockOffsetLearned, selectPermission } from '@/store/deviceSlice';
+import { selectOutboxSerial } from '@/store/outboxSlice';
+import { selectLanguage } from '@/store/preferencesSlice';
+import { notificationOpened, selectClockOffset } from '@/store/sessionSlice';
+import { selectWatches } from '@/store/watchesSlice';
+import { refreshAll } from './actions/refresh';
+import { ALL_TAGS, api } from './endpoints';
+import { whileInForeground } from './foreground';
+import { startForegroundSync } from './foregroundSync';
+import { createListeners, stopAll } from './listeners';
+import { observe, whenRestored } from './observe';
+import type { AppStore, RootState } from './store';
+import { sendWrites } from './sync/exchange';
+import { labelTray, receiveNotices } from './sync/notices';
+import { alignReminders } from './sync/reminders';
+import type { Services, Unsubscribe } from './types';
+
+const REMINDER_INPUTS = [selectWatches, selectClockOffset, selectLanguage, selectCatalog, selectPermission];
+
+function selectReminderInputs(state: RootState): unknown[] {
+  return REMINDER_INPUTS.map((select) => select(state));
+}
+
+function runSession(store: AppStore, services: Services): Unsubscribe {
+  const { dispatch } = store;
+  const { push, clock } = services;
+  const unsent = createListeners();
+
+  // A write is tried once even off the screen, since saving a watch is followed by leaving for the browser.
+  async function send(): Promise<void> {
+    if (!(await dispatch(sendWrites()))) unsent.emit();
+  }
+
+  void dispatch(labelTray());
+  return stopAll(
+    push.onNotification((notice) => void dispatch(receiveNotices({ notices: [notice] }))),
+    push.onOpen((target) => dispatch(notificationOpened(target))),
+    observe(store, selectOutboxSerial, () => void send()),
+    observe(store, selectReminderInputs, () => void dispatch(alignReminders())),
+    observe(store, selectLanguage, () => {
+      dispatch(api.util.invalidateTags([...ALL_TAGS]));
+      void dispatch(labelTray());
+      void send();
+    }),
+    clock.onSet?.(() => {
+      dispatch(clockOffsetLearned(0));
+      void dispatch(refreshAll());
+    }),
+    setupListeners(dispatch, (_, { onFocus, onFocusLost }) => {
+      // iOS also starts the app, unseen, for its background task.
+      dispatch(onFocusLost());
+      return whileInForeground(() => {
+        dispatch(onFocus());
+        return () => dispatch(onFocusLost());
+      });
+    }),
+    whileInForeground(() => startForegroundSync(store, services, unsent)),
+  );
+}
+
+/** Connects the store to the server and the phone, once it is restored. Returns the function that ends that. */
+export function startSession(store: AppStore, services: Services): Unsubscribe {
+  let ended = false;
+  let stop: Unsubscribe | undefined;
+  void whenRestored(store).then(() => {
+    if (!ended) stop = runSession(store, services);
+  });
+  return () => {
+    ended = true;
+    stop?.();
+  };
+}

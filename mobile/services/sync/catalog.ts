@@ -1,0 +1,26 @@
+import type { Catalog } from '@noriba/contract';
+import { catalogDownloaded, selectCatalog } from '@/store/catalogSlice';
+import { selectDevice } from '@/store/deviceSlice';
+import { subscriptionsQueued } from '@/store/outboxSlice';
+import { ALL_TAGS, api } from '../endpoints';
+import { request } from '../request';
+import type { AppThunk } from '../store';
+
+/** Downloads the catalog only if the server's differs. If it can't be reached, the one in hand goes on serving. */
+export function refreshCatalog(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const reply = await dispatch(
+      request<Catalog>({
+        url: '/network',
+        headers: { 'If-None-Match': `W/"${selectCatalog(getState()).version}"` },
+        validateStatus: (status) => status === 200 || status === 304,
+      }),
+    ).catch(() => null);
+    if (reply?.status !== 200 || reply.data.version === selectCatalog(getState()).version) return;
+
+    dispatch(catalogDownloaded(reply.data));
+    dispatch(api.util.invalidateTags([...ALL_TAGS]));
+    // The server may have refused a choice of lines that was made from the old catalog.
+    if (selectDevice(getState()).installId) dispatch(subscriptionsQueued());
+  };
+}
