@@ -12,7 +12,7 @@ export type Section = z.infer<typeof sectionSchema>;
 
 const arrangements = {
   altTransport: z.boolean(),
-  altLines: z.array(z.string()),
+  altLines: z.array(z.string()).describe('Line ids'),
   resumeEstimate: instantSchema.nullable(),
 };
 
@@ -50,6 +50,12 @@ export const incidentSchema = z.object({
 });
 export type Incident = z.infer<typeof incidentSchema>;
 
+export const operatorIncidentSchema = incidentSchema.extend({
+  source: z.enum(['feed', 'operator']).describe('`feed` while an alert with its id is in force'),
+  subscribers: z.int().describe('The devices subscribed to a line that it has touched'),
+});
+export type OperatorIncident = z.infer<typeof operatorIncidentSchema>;
+
 export const advisorySchema = z.object({
   id: z.string(),
   lineIds: z.array(z.string()),
@@ -71,3 +77,7 @@ export const incidentInputSchema = z.object({
   resumeEstimate: instantSchema.nullish(),
 });
 export type IncidentInput = z.infer<typeof incidentInputSchema>;
+
+export const resolutionSchema = z
+  .object({ mistaken: z.boolean().optional().describe('The all-clear then reads as a correction') })
+  .nullish();

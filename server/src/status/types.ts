@@ -18,6 +18,8 @@ export interface ServiceCut {
   periods: readonly { start: Instant; end: Instant }[];
   runs?: readonly Run[];
   day?: Day;
+  /** One trip of a chained run. */
+  tripId?: string;
   route?: Route;
   directionId?: number;
   /** With it only the calls there are cancelled; without it, whole trips. */

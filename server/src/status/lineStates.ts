@@ -1,0 +1,75 @@
+import type { Language, LineState, ServiceStatus } from '@noriba/contract';
+import type { Instant, Line, Network } from '../network';
+import { isOpen, type IncidentRecord } from './lifecycle';
+import { presentFacts } from './present';
+import { closedGaps, placeSections, severity, type PlacedSection } from './sections';
+import type { Suspension } from './types';
+
+interface Disruption extends PlacedSection {
+  incident: IncidentRecord;
+}
+
+/** The open incidents' sections on each disrupted line: the worst first, and of equals the newest. */
+export type Disruptions = ReadonlyMap<Line, readonly Disruption[]>;
+
+export function disruptionsOf(network: Network, incidents: readonly IncidentRecord[]): Disruptions {
+  const ranked = incidents
+    .filter(isOpen)
+    .sort((a, b) => b.occurredAt - a.occurredAt || (a.id < b.id ? -1 : 1))
+    .flatMap((incident) =>
+      placeSections(network, incident.facts.sections).map((section) => ({ ...section, incident })),
+    )
+    .sort((a, b) => severity(b.state) - severity(a.state));
+  const byLine = new Map<Line, Disruption[]>();
+  for (const disruption of ranked) {
+    if (!byLine.get(disruption.line)?.push(disruption)) byLine.set(disruption.line, [disruption]);
+  }
+  return byLine;
+}
+
+export function lineState(disruptions: Disruptions, line: Line): LineState {
+  return disruptions.get(line)?.[0].state ?? 'normal';
+}
+
+export function suspensionsOf(network: Network, disruptions: Disruptions): Suspension[] {
+  return [...disruptions.values()]
+    .flat()
+    .map((disruption) => {
+      const { id, occurredAt, facts } = disruption.incident;
+      return {
+        incidentId: id,
+        line: disruption.line,
+        gaps: closedGaps(disruption),
+        since: occurredAt,
+        resumeEstimate: facts.resumeEstimate,
+        altLines: facts.altLines.flatMap((lineId) => network.lineById.get(lineId) ?? []),
+      };
+    })
+    .filter(({ gaps }) => gaps.length > 0);
+}
+
+export function serviceStatus(
+  network: Network,
+  line: Line,
+  disruptions: Disruptions,
+  { language, stale, updatedAt }: { language: Language; stale: boolean; updatedAt: Instant },
+): ServiceStatus {
+  const onLine = disruptions.get(line) ?? [];
+  const worst = onLine.at(0);
+  const facts = worst && presentFacts(network, { ...worst.incident.facts, sections: [] }, language);
+  return {
+    lineId: line.id,
+    state: lineState(disruptions, line),
+    fromStationId: worst?.ends?.[0].id ?? null,
+    toStationId: worst?.ends?.[1].id ?? null,
+    cause: facts?.cause ?? '',
+    occurredAt: worst ? network.calendar.format(worst.incident.occurredAt) : null,
+    altTransport: facts?.altTransport ?? false,
+    altLines: facts?.altLines ?? [],
+    resumeEstimate: facts?.resumeEstimate ?? null,
+    updatedAt: network.calendar.format(updatedAt),
+    incidentId: worst?.incident.id,
+    incidentIds: [...new Set(onLine.map(({ incident }) => incident.id))],
+    stale,
+  };
+}
