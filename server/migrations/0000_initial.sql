@@ -64,6 +64,7 @@ CREATE TABLE "notice_log" (
 	"line_ids" text[],
 	"half_hour" smallint,
 	"for_quiet_end" smallint,
+	"missed_half_hour" smallint,
 	"device_id" integer,
 	"watch_id" text,
 	"watch_state" text
