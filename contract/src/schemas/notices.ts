@@ -16,6 +16,10 @@ export const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
+export const inboxQuerySchema = z.object({
+  after: z.coerce.number().int().nonnegative().default(0).describe('The `cursor` of the last answer'),
+});
+
 export const inboxSchema = z.object({
   notices: z.array(noticeSchema),
   cursor: z.int(),

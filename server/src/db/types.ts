@@ -16,6 +16,7 @@ export interface Database {
   /**
    * Keeps something in memory level with its tables. `catchUp` runs at start (in the order of these calls),
    * after each announcement and after a reconnect. Runs never overlap, and a burst is folded into one.
+   * It must not wait for a transaction that announces its own topic, since that waits for it.
    */
   follow(topic: string, catchUp: () => Promise<void>): void;
   /** Whether this is the one server that polls the feeds and does the chores. */

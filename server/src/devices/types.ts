@@ -11,5 +11,7 @@ export interface Device {
 export interface Devices extends Feature {
   /** The caller's device, or a 401. It also counts a write against the device's rate limit. */
   authenticate(request: FastifyRequest): Promise<Device>;
+  find(installId: string): Promise<Device | undefined>;
+  /** Calls that are made together share one scan of the devices. */
   subscriberCount(lineIds: readonly string[]): Promise<number>;
 }

@@ -1,0 +1,4 @@
+export { deleteInBatches } from './deleteInBatches';
+export { codeOf, DatabaseSetupError, isDatabaseAway, withoutQuery } from './errors';
+export { openDatabase } from './openDatabase';
+export type * from './types';

@@ -1,0 +1,119 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import etag from '@fastify/etag';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@noriba/contract';
+import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { Counter } from 'prom-client';
+import type { Core } from '../feature';
+import { NO_SUCH_PATH, refuseBrokenRequest, sendRefusal } from './errors';
+import { commonHeaderSetter } from './headers';
+import { describeRoutes } from './openApi';
+import { guardOperatorRoutes, operatorTest } from './operator';
+import { COMPRESS_FROM_BYTES } from './prepared';
+import { tooOften } from './refusal';
+import type { Api, HttpSettings } from './types';
+
+const RIDER_BODY_LIMIT = 64 * 2 ** 10;
+const SOCKET_MESSAGE_LIMIT = 2 ** 10;
+/** Generous, since a carrier puts thousands of riders behind one address. */
+const REQUESTS_PER_MINUTE = 60_000;
+
+/** Many clients name a content type on every call, also on those without a body. */
+function acceptOnlyJson(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parse(request, body, done);
+  });
+}
+
+export async function createApi(
+  settings: HttpSettings,
+  { clock, log, metrics }: Pick<Core, 'clock' | 'log' | 'metrics'>,
+): Promise<Api> {
+  const setCommonHeaders = commonHeaderSetter(clock);
+  const isOperator = operatorTest(settings.operatorToken);
+  const refusals = new Counter({
+    name: 'noriba_http_refusals_total',
+    help: 'Requests that were refused or failed',
+    labelNames: ['status'],
+    registers: [metrics],
+  });
+
+  const api = fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    // Fastify's own request lines hold the rider's address and query.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: settings.trustProxy,
+    bodyLimit: RIDER_BODY_LIMIT,
+    requestTimeout: 30 * SECOND_MS,
+    return503OnClosing: false,
+    routerOptions: { maxParamLength: 16 * 2 ** 10 },
+    clientErrorHandler: refuseBrokenRequest,
+    frameworkErrors(error, request, reply) {
+      setCommonHeaders(reply);
+      sendRefusal(error, request, reply);
+    },
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  acceptOnlyJson(api);
+  api.setErrorHandler<Parameters<typeof sendRefusal>[0]>((error, request, reply) => {
+    sendRefusal(error, request, reply);
+    refusals.inc({ status: reply.statusCode });
+  });
+  api.addHook('onRequest', (_request, reply, done) => {
+    setCommonHeaders(reply);
+    done();
+  });
+
+  if (settings.corsOrigins?.length) {
+    await api.register(cors, {
+      origin: [...settings.corsOrigins],
+      methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: 'Date, ETag, Retry-After',
+      maxAge: DAY_MS / SECOND_MS,
+      strictPreflight: false,
+    });
+  }
+  await api.register(rateLimit, {
+    max: settings.rateLimitPerMinute ?? REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    cache: 100_000,
+    // A crowd behind the same proxy must never keep the operator from posting.
+    allowList: isOperator,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: (_request, { max, ttl }) => tooOften(max, Math.ceil(ttl / SECOND_MS)),
+  });
+  guardOperatorRoutes(api, isOperator);
+  await api.register(etag, { weak: true });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
+  await api.register(websocket, {
+    options: { maxPayload: SOCKET_MESSAGE_LIMIT },
+    errorHandler: (_error, socket) => socket.terminate(),
+    // A closing handshake would wait for phones that are in a tunnel.
+    async preClose() {
+      for (const socket of api.websocketServer.clients) socket.terminate();
+      api.websocketServer.close();
+    },
+  });
+  await describeRoutes(api);
+  api.setNotFoundHandler({ preHandler: api.rateLimit() }, () => {
+    throw NO_SUCH_PATH;
+  });
+  return api;
+}
