@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { translatorFor } from '@/i18n';
+import { targetOf } from '../openTarget';
 import type { NotificationTray, OpenTarget, Permission, Reminder } from '../types';
 
 /** Android's notification channels, which the rider can silence one by one. */
@@ -69,13 +70,13 @@ export function createSystemTray(): NotificationTray {
         { identifier: 'show', buttonTitle: t('system.show'), options: { opensAppToForeground: true } },
       ]);
     },
-    show: ({ collapseKey, title, body, incidentId, lineIds, watchId }) =>
+    show: (notice) =>
       postNotification({
-        identifier: collapseKey,
-        channelId: watchId ? 'watches' : 'lines',
-        title,
-        body,
-        data: { target: watchId ? { watchId } : { incidentId, lineIds } },
+        identifier: notice.collapseKey,
+        channelId: notice.watchId ? 'watches' : 'lines',
+        title: notice.title,
+        body: notice.body,
+        data: { target: targetOf(notice) },
       }),
     withdraw: (collapseKey) => Notifications.dismissNotificationAsync(collapseKey),
     clear: () => Notifications.dismissAllNotificationsAsync(),
