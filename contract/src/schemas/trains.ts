@@ -32,7 +32,7 @@ const platform = { platform: z.string().nullable(), platformChanged: z.boolean()
 
 export const trainCallSchema = z.object({
   stationId: z.string(),
-  time: instantSchema.describe('The timetable departure; at the last call, the arrival'),
+  time: instantSchema.describe('The timetable departure; where nobody boards, the arrival'),
   expectedTime: instantSchema.nullable(),
   ...platform,
   cancelled: z.boolean(),

@@ -1,0 +1,1 @@
+export { createTrains } from './createTrains';
