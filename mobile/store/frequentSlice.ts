@@ -1,3 +1,4 @@
+import type { Localized } from '@noriba/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '@/services/store';
 import { dataDeleted } from './deviceSlice';
@@ -10,6 +11,8 @@ export interface FrequentSearch {
   /** `HH:mm` in the operator's zone. */
   time: string;
   trainNo?: string;
+  /** The train's name. */
+  names?: Localized;
 }
 
 export interface FrequentExpress extends FrequentSearch {
