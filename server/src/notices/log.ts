@@ -1,6 +1,6 @@
 import { DAY_MS } from '@noriba/contract';
 import { eq, gt, lt, max, sql } from 'drizzle-orm';
-import { deleteInBatches, type Database, type Transaction } from '../db';
+import { deleteInBatches, lockWrites, type Database, type Transaction } from '../db';
 import { pastSubscriptions } from '../db/schema/devices';
 import { noticeLog } from '../db/schema/notices';
 import type { Instant } from '../network';
@@ -12,14 +12,9 @@ export const LOG_TOPIC = 'notices';
 const KEPT_FOR_MS = 30 * DAY_MS;
 const ROWS_PER_INSERT = 500;
 
-/** Held until the commit, so that ids commit in order and no cursor passes one that is still to come. */
-export async function lockLog(tx: Transaction): Promise<void> {
-  await tx.client.query(`select pg_advisory_xact_lock(hashtext('noriba notice log'))`);
-}
-
 export async function appendToLog(tx: Transaction, additions: readonly NewEntry[]): Promise<Entry[]> {
   if (additions.length === 0) return [];
-  await lockLog(tx);
+  await lockWrites(tx);
   const entries: Entry[] = [];
   for (const chunk of chunksOf(additions, ROWS_PER_INSERT)) {
     entries.push(...(await tx.orm.insert(noticeLog).values(chunk).returning()));

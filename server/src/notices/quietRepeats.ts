@@ -1,11 +1,10 @@
 import { and, eq, inArray, lt } from 'drizzle-orm';
-import type { Transaction } from '../db';
+import { lockWrites, type Transaction } from '../db';
 import { devices } from '../db/schema/devices';
 import { heldNotices, noticeLog } from '../db/schema/notices';
 import { HALF_HOURS_A_DAY, isQuietAt, wallHalfHours } from '../devices';
 import type { Core } from '../feature';
 import type { Entry, NewEntry } from './entry';
-import { lockLog } from './log';
 
 const HALF_HOURS = Array.from({ length: HALF_HOURS_A_DAY }, (_, halfHour) => halfHour);
 
@@ -51,7 +50,7 @@ export async function repeatAfterQuietHours(
 
   await db.transaction(async (tx) => {
     // Taken before the reading, so that no all-clear can come between a notice and its repeat.
-    await lockLog(tx);
+    await lockWrites(tx);
     const due = await tx.orm
       .select({ entry: noticeLog, done: heldNotices.repeatedThrough })
       .from(heldNotices)
