@@ -51,6 +51,10 @@ export const expressWatchSchema = watchInputSchema.extend({
   arrTime: instantSchema,
   expectedArrTime: instantSchema.describe('Delay included; the watch expires after it'),
   state: z.enum(WATCH_STATES),
+  unlisted: z
+    .boolean()
+    .optional()
+    .describe('A new timetable no longer has this ride; the times are its last'),
 });
 export type ExpressWatch = z.infer<typeof expressWatchSchema>;
 
@@ -60,7 +64,25 @@ export const runPatchSchema = z.object({
   fromStationId: idSchema.optional(),
   toStationId: idSchema.optional(),
   cancelled: z.boolean().optional(),
-  formationId: idSchema.optional(),
+  formationId: idSchema.optional().describe('For the whole run, whatever the stretch'),
   seatState: z.enum(SEAT_STATES).optional(),
 });
 export type RunPatch = z.infer<typeof runPatchSchema>;
+
+export const runReportQuerySchema = z.object({
+  from: dateSchema,
+  to: dateSchema,
+  watched: z.stringbool().default(false).describe('Only the runs that riders are watching'),
+});
+export type RunReportQuery = z.infer<typeof runReportQuerySchema>;
+
+/** What the operator has posted for a run. The lists have an item for each call but the last. */
+export const runReportSchema = z.object({
+  trainNo: z.string(),
+  date: dateSchema,
+  formationId: z.string().nullable(),
+  seats: z.array(z.enum(SEAT_STATES).nullable()),
+  cancelled: z.array(z.boolean()),
+  watchers: z.int(),
+});
+export type RunReport = z.infer<typeof runReportSchema>;
