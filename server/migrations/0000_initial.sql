@@ -22,6 +22,28 @@ CREATE TABLE "past_subscriptions" (
 	CONSTRAINT "past_subscriptions_device_id_through_notice_pk" PRIMARY KEY("device_id","through_notice")
 );
 --> statement-breakpoint
+CREATE TABLE "seat_posts" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"posted_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "watches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"device_id" integer NOT NULL,
+	"train_no" text NOT NULL,
+	"date" date NOT NULL,
+	"dep_station_id" text NOT NULL,
+	"arr_station_id" text NOT NULL,
+	"cancel_notice" boolean NOT NULL,
+	"reminder_offset_min" smallint,
+	"state" text NOT NULL,
+	"names" jsonb NOT NULL,
+	"dep_time" timestamp with time zone NOT NULL,
+	"arr_time" timestamp with time zone NOT NULL,
+	"expired_at" timestamp with time zone,
+	CONSTRAINT "watches_boarding" UNIQUE("device_id","date","train_no","dep_station_id")
+);
+--> statement-breakpoint
 CREATE TABLE "feed_faults" (
 	"source" text PRIMARY KEY NOT NULL,
 	"problem" text NOT NULL,
@@ -85,11 +107,14 @@ CREATE TABLE "run_facts" (
 );
 --> statement-breakpoint
 ALTER TABLE "past_subscriptions" ADD CONSTRAINT "past_subscriptions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watches" ADD CONSTRAINT "watches_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_notices" ADD CONSTRAINT "held_notices_notice_id_notice_log_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notice_log"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_log" ADD CONSTRAINT "notice_log_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_last_seen" ON "devices" USING btree ("last_seen_at");--> statement-breakpoint
 CREATE INDEX "devices_quiet_hours" ON "devices" USING btree ("quiet_end","quiet_start") WHERE quiet_end is not null;--> statement-breakpoint
 CREATE INDEX "past_subscriptions_through" ON "past_subscriptions" USING btree ("through_notice");--> statement-breakpoint
+CREATE INDEX "watches_ride" ON "watches" USING btree ("date","train_no","dep_station_id","arr_station_id") WHERE expired_at is null;--> statement-breakpoint
+CREATE INDEX "watches_expiry" ON "watches" USING btree ("expired_at","arr_time");--> statement-breakpoint
 CREATE INDEX "notice_log_lines" ON "notice_log" USING btree ("id") WHERE device_id is null;--> statement-breakpoint
 CREATE INDEX "notice_log_device" ON "notice_log" USING btree ("device_id","id");--> statement-breakpoint
 CREATE INDEX "notice_log_collapse" ON "notice_log" USING btree ("collapse_key","id");--> statement-breakpoint
