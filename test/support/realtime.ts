@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { FeedKind, FeedSettings } from '@noriba/server/realtime';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { listenOnLoopback } from './loopback';
 
 const { FeedMessage } = bindings.transit_realtime;
 const KINDS: FeedKind[] = ['alerts', 'tripUpdates', 'vehiclePositions'];
@@ -79,8 +79,7 @@ export async function startFeedHost(): Promise<FeedHost> {
     if (typeof answer === 'function') answer(request, response);
     else response.writeHead(answer ? 200 : 503, { connection: 'close' }).end(answer);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const origin = await listenOnLoopback(server);
   const urlsOf = (kinds: FeedKind[]) => Object.fromEntries(kinds.map((kind) => [kind, `${origin}/${kind}`]));
 
   return {

@@ -27,6 +27,10 @@ export const serviceStatusSchema = z.object({
   updatedAt: instantSchema,
   incidentId: z.string().optional().describe('The worst open incident, which the other fields describe'),
   incidentIds: z.array(z.string()).describe('Every open incident on the line, worst first'),
+  closedGaps: z
+    .array(z.int())
+    .optional()
+    .describe("Indexes into the line's gaps that any open incident has suspended"),
   stale: z.boolean(),
 });
 export type ServiceStatus = z.infer<typeof serviceStatusSchema>;

@@ -11,6 +11,10 @@ export function isOpen(incident: IncidentRecord | undefined): incident is Incide
   return incident?.endedAt === null;
 }
 
+export function newestFirst(a: IncidentRecord, b: IncidentRecord): number {
+  return b.occurredAt - a.occurredAt || (a.id < b.id ? -1 : 1);
+}
+
 /** An incident that had ended starts afresh, and keeps only its history. */
 export function openIncident(
   id: string,

@@ -1,6 +1,6 @@
 import type { Language, LineState, ServiceStatus } from '@noriba/contract';
 import type { Instant, Line, Network } from '../network';
-import { isOpen, type IncidentRecord } from './lifecycle';
+import { isOpen, newestFirst, type IncidentRecord } from './lifecycle';
 import { presentFacts } from './present';
 import { closedGaps, placeSections, severity, type PlacedSection } from './sections';
 import type { Suspension } from './types';
@@ -15,7 +15,7 @@ export type Disruptions = ReadonlyMap<Line, readonly Disruption[]>;
 export function disruptionsOf(network: Network, incidents: readonly IncidentRecord[]): Disruptions {
   const ranked = incidents
     .filter(isOpen)
-    .sort((a, b) => b.occurredAt - a.occurredAt || (a.id < b.id ? -1 : 1))
+    .sort(newestFirst)
     .flatMap((incident) =>
       placeSections(network, incident.facts.sections).map((section) => ({ ...section, incident })),
     )
@@ -57,6 +57,7 @@ export function serviceStatus(
   const onLine = disruptions.get(line) ?? [];
   const worst = onLine.at(0);
   const facts = worst && presentFacts(network, { ...worst.incident.facts, sections: [] }, language);
+  const closed = new Set(onLine.flatMap(closedGaps));
   return {
     lineId: line.id,
     state: lineState(disruptions, line),
@@ -70,6 +71,8 @@ export function serviceStatus(
     updatedAt: network.calendar.format(updatedAt),
     incidentId: worst?.incident.id,
     incidentIds: [...new Set(onLine.map(({ incident }) => incident.id))],
+    closedGaps:
+      closed.size > 0 ? line.gaps.flatMap((gap, index) => (closed.has(gap) ? index : [])) : undefined,
     stale,
   };
 }

@@ -10,7 +10,7 @@ import type { Devices } from '../devices';
 import type { Core } from '../feature';
 import { languageOf, type Api } from '../http';
 import type { Decision, IncidentStore } from './incidentStore';
-import { isOpen, type IncidentRecord } from './lifecycle';
+import { isOpen, newestFirst, type IncidentRecord } from './lifecycle';
 import { putIncident, resolveIncident } from './operatorDecisions';
 import { presentIncident } from './present';
 
@@ -43,14 +43,9 @@ export function operatorRoutes(
         response: { 200: z.array(operatorIncidentSchema) },
       },
     },
-    async (request) => {
-      const open = store.all().filter(isOpen);
-      const listed: OperatorIncident[] = [];
-      // In turn, because each count takes a connection that riders' writes need too.
-      for (const incident of open.sort((a, b) => a.occurredAt - b.occurredAt || (a.id < b.id ? -1 : 1))) {
-        listed.push(await present(incident, languageOf(request)));
-      }
-      return listed;
+    (request) => {
+      const open = store.all().filter(isOpen).sort(newestFirst);
+      return Promise.all(open.map((incident) => present(incident, languageOf(request))));
     },
   );
 
