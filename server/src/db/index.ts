@@ -1,5 +1,5 @@
 export { deleteInBatches } from './deleteInBatches';
 export { codeOf, DatabaseSetupError, isDatabaseAway, withoutQuery } from './errors';
-export { lockWrites } from './lockWrites';
+export { lockWrites, shareWritesLock } from './lockWrites';
 export { openDatabase } from './openDatabase';
 export type * from './types';

@@ -9,7 +9,7 @@ import { subscriberCounter } from './subscriptions';
 import type { Device, Devices } from './types';
 import { createWriteLimit, type WriteLimit } from './writeLimit';
 
-const UNKNOWN_DEVICE = unauthorized('unknownDevice', {
+export const UNKNOWN_DEVICE = unauthorized('unknownDevice', {
   en: 'This device is not registered.',
   ja: 'この端末は登録されていません。',
 });
