@@ -5,7 +5,8 @@ import {
   type WatchInput,
   type WatchPatch,
 } from '@noriba/contract';
-import { lockWrites, type Transaction } from '../../db';
+import { shareWritesLock, type Transaction } from '../../db';
+import { UNKNOWN_DEVICE } from '../../devices';
 import type { Core } from '../../feature';
 import { dayOfDate, requireStation } from '../../network';
 import { findRun, isCancelledBetween, type Operations } from '../../operations';
@@ -36,9 +37,9 @@ export function createWatchWrites(
     work: (tx: Transaction, own: WatchRow[], named: WatchRow | undefined) => Promise<T>,
   ): Promise<T> {
     return db.transaction(async (tx) => {
-      // A cancellation locks the log before it looks for watches: either it finds this one, or this one sees it.
-      await lockWrites(tx);
-      if (!(await lockDevice(tx, deviceId))) throw refusals.UNKNOWN_WATCH;
+      // A cancellation takes this lock before it looks for watches: either it finds this one, or this one sees it.
+      await shareWritesLock(tx);
+      if (!(await lockDevice(tx, deviceId))) throw UNKNOWN_DEVICE;
       const own = await watchesOf(tx, deviceId, id);
       if (own.some((row) => row.deviceId !== deviceId)) throw refusals.UNKNOWN_WATCH;
       const named = own.find((row) => row.id === id.toLowerCase());
