@@ -40,10 +40,12 @@ export function Card({
 }
 
 /** A card of rows with a hairline between them. */
-export function RowCard({ children }: { children: ReactNode }): ReactElement {
+export function RowCard({ children }: { children: ReactNode }): ReactElement | null {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
   return (
     <View className="rounded-card border border-border bg-white px-4">
-      {Children.map(Children.toArray(children), (row, index) => (
+      {Children.map(rows, (row, index) => (
         <View className={index === 0 ? 'border-t-0' : 'border-t border-border'}>{row}</View>
       ))}
     </View>

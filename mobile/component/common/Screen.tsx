@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/theme/tokens';
 
@@ -11,9 +11,23 @@ export function useBottomClearance(): number {
   return spacing.gutter + (inTab ? 0 : insets.bottom);
 }
 
-interface ScreenProps {
+/** The `refreshControl` of a list, spinning until `onRefresh` settles. */
+export function usePullToRefresh(
+  onRefresh?: () => PromiseLike<unknown>,
+): ReactElement<RefreshControlProps> | undefined {
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  const settle = (): void => setRefreshing(false);
+  const refresh = (): void => {
+    setRefreshing(true);
+    onRefresh().then(settle, settle);
+  };
+  return <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
+}
+
+export interface ScreenProps {
   header: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
   /** Stays below the content: the screen's main button. */
   footer?: ReactNode;
   /** False where the content is a list that scrolls itself, and sets its own gutters. */
@@ -33,13 +47,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance();
-  const [refreshing, setRefreshing] = useState(false);
-
-  async function refresh(): Promise<void> {
-    setRefreshing(true);
-    await onRefresh?.();
-    setRefreshing(false);
-  }
+  const refreshControl = usePullToRefresh(onRefresh);
 
   return (
     <View className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
@@ -49,7 +57,7 @@ export function Screen({
           ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+          refreshControl={refreshControl}
         >
           <View
             className="gap-gap px-gutter pt-1"

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string; count?: number }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segmented<Value extends string>({

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
@@ -24,12 +25,15 @@ interface SheetProps {
 export function Sheet({ title, subtitle, onClose, children, footer, tall }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A tapped notice can open another screen over this one.
+  const onTop = useIsFocused();
   const drop = useSharedValue(RISE);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   useEffect(() => drop.set(withTiming(0, { duration: 200 })), [drop]);
 
   return (
     <Modal
+      visible={onTop}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,1 +1,15 @@
-export const top = {};
+export const top = {
+  updated: 'Updated {{time}}',
+  zoneNote: 'Times are the railway’s local time, which is {{time}} now.',
+  firstRun: {
+    title: 'Hear it first',
+    text: 'Get a notice the moment your line stops. No account needed.',
+    action: 'Pick your lines',
+  },
+  boards: 'Next trains',
+  editBoards: 'Edit favourite boards',
+  noBoards: {
+    text: 'Put your station’s departure board on Top.',
+    action: 'Add a station',
+  },
+};

@@ -4,7 +4,7 @@ import { express } from './express';
 import { more } from './more';
 import { planner } from './planner';
 import { railInfo } from './railInfo';
-import { settings } from './settings';
+import { notifications } from './notifications';
 import { station } from './station';
 import { status } from './status';
 import { system } from './system';
@@ -20,7 +20,7 @@ export const ja = {
   more,
   planner,
   railInfo,
-  settings,
+  notifications,
   station,
   status,
   system,

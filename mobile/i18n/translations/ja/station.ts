@@ -1,3 +1,31 @@
 import type { station as english } from '../en/station';
 
-export const station: typeof english = {};
+export const station: typeof english = {
+  title: '駅情報',
+  boardFor: '{{place}}方面',
+  platform: 'のりば',
+  platformUnknown: 'のりば不明',
+  platformChanged: 'のりば変更',
+  onTime: '定刻',
+  scheduled: '予定',
+  delayUnknown: '遅れの情報なし',
+  suspended: '運転見合わせ',
+  noDepartures: 'しばらく発車予定はありません。',
+  boardUnavailable: '発車情報を読み込めませんでした。',
+  boardGone: 'この発車標は提供を終了しました。「編集」から削除できます。',
+  addToTop: 'トップに追加',
+  removeFromTop: 'トップから外す',
+  added: 'トップに追加しました',
+  starHint: '星をタップすると、発車標をトップに追加できます。',
+  topIsFull: 'トップの発車標は上限の{{limit}}件です。',
+  timetableHint: '平日・土休日',
+  planFromHere: 'この駅からの経路を調べる',
+  lines: '乗り入れ路線',
+
+  favorites: 'お気に入りの発車標',
+  favoritesOrder: 'トップでの表示順',
+  favoritesCount: '{{used}} / {{limit}}件',
+  noFavorites: '発車標は登録されていません',
+  moveUp: '上へ移動',
+  moveDown: '下へ移動',
+};

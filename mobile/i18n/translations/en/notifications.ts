@@ -1,0 +1,21 @@
+export const notifications = {
+  title: 'Notifications',
+  settings: 'Notification settings',
+  lead: 'Pick your lines. No account needed.',
+  quietHours: 'Quiet hours',
+  quietHint: 'Express notices still arrive',
+  start: 'From',
+  end: 'Until',
+  sameTimes: 'Choose two different times.',
+  linesChosen: 'Lines · {{chosen}} chosen',
+  saved: 'Notification settings saved',
+  savedOffline: 'Saved. It takes effect once you are back online.',
+  unsavedTitle: 'Save your changes?',
+  unsavedText: 'Your new choices take effect only once they are saved.',
+  discard: 'Discard changes',
+
+  notices: 'Notices',
+  unread: '{{unread}} new',
+  noNotices: 'No notices yet',
+  noNoticesHint: 'News of your lines and watched trains is kept here.',
+};

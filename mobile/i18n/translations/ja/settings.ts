@@ -1,3 +1,0 @@
-import type { settings as english } from '../en/settings';
-
-export const settings: typeof english = {};
