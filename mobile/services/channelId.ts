@@ -12,3 +12,7 @@ export async function generatedChannelId(): Promise<string> {
   await AsyncStorage.setItem(KEY, channelId);
   return channelId;
 }
+
+export function discardGeneratedChannelId(): Promise<void> {
+  return AsyncStorage.removeItem(KEY);
+}

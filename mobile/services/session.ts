@@ -12,7 +12,7 @@ import { startForegroundSync } from './foregroundSync';
 import { createListeners, stopAll } from './listeners';
 import { observe, whenRestored } from './observe';
 import type { AppStore, RootState } from './store';
-import { sendWrites } from './sync/exchange';
+import { refreshWatches, sendWrites } from './sync/exchange';
 import { labelTray, receiveNotices } from './sync/notices';
 import { alignReminders } from './sync/reminders';
 import type { Services, Unsubscribe } from './types';
@@ -35,7 +35,11 @@ function runSession(store: AppStore, services: Services): Unsubscribe {
 
   void dispatch(labelTray());
   return stopAll(
-    push.onNotification((notice) => void dispatch(receiveNotices({ notices: [notice] }))),
+    push.onNotification((notice) => {
+      void dispatch(receiveNotices({ notices: [notice] }));
+      // A delivery service reaches the app with its socket closed, and the reminder must follow all the same.
+      if (notice.watchId) void dispatch(refreshWatches());
+    }),
     push.onOpen((target) => dispatch(notificationOpened(target))),
     observe(store, selectOutboxSerial, () => void send()),
     observe(store, selectReminderInputs, () => void dispatch(alignReminders())),

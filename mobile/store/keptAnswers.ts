@@ -3,6 +3,7 @@ import { createAction, type Reducer } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { api, type Fetched } from '@/services/endpoints';
 import type { RootState } from '@/services/store';
+import { dataDeleted } from './deviceSlice';
 
 /** The queries that stay readable offline, and how many answers of each are kept. */
 export const KEPT_LIMITS = { status: 1, advisories: 1, incident: 30, board: 30, timetable: 40 } as const;
@@ -23,6 +24,8 @@ function keyOf(argument: unknown): string {
 /** Holds a query's latest answers, newest first. */
 function keeping(query: KeptQuery): Reducer<KeptAnswer[]> {
   return (answers = [], action) => {
+    // Boards and timetables tell which stations the rider uses.
+    if (dataDeleted.match(action) && (query === 'board' || query === 'timetable')) return [];
     if (!api.endpoints[query].matchFulfilled(action)) return answers;
     const key = keyOf(action.meta.arg.originalArgs);
     const earlier = answers.find((answer) => answer.key === key);

@@ -46,7 +46,6 @@ export const outboxSlice = createSlice({
     writeSettled(state, { payload }: PayloadAction<number>) {
       state.writes = state.writes.filter(({ serial }) => serial !== payload);
     },
-    subscriptionsQueued: (state) => enqueue(state, SAVE_SUBSCRIPTIONS),
   },
   extraReducers: (builder) => {
     builder
@@ -70,7 +69,7 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { writeSettled, subscriptionsQueued } = outboxSlice.actions;
+export const { writeSettled } = outboxSlice.actions;
 
 export const selectOutbox = (state: RootState): QueuedWrite[] => state.rider.outbox.writes;
 /** Rises with every write that is queued. */

@@ -24,6 +24,8 @@ export const subscriptionsSlice = createSlice({
 
 export const { subscriptionsSaved } = subscriptionsSlice.actions;
 
+export const selectLineAlerts = (state: RootState): LineAlerts => state.rider.subscriptions;
+
 /** In the catalog's order, without the lines that have left it. */
 export const selectSubscribedLineIds = createSelector(
   [selectCatalog, (state: RootState): string[] => state.rider.subscriptions.lineIds],

@@ -1,5 +1,5 @@
 import type { QuietHours } from '@noriba/contract';
-import { selectQuietHours, selectSubscribedLineIds, subscriptionsSaved } from '@/store/subscriptionsSlice';
+import { selectLineAlerts, subscriptionsSaved } from '@/store/subscriptionsSlice';
 import type { AppThunk } from '../store';
 import { takeInstallId } from '../sync/identity';
 import { reviewPermission } from './permission';
@@ -20,8 +20,8 @@ export function saveSubscriptions({ lineIds, quietHours }: Choices): AppThunk<Pr
 
 export function setLineAlert(lineId: string, enabled: boolean): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    const others = selectSubscribedLineIds(getState()).filter((id) => id !== lineId);
-    const lineIds = enabled ? [...others, lineId] : others;
-    return dispatch(saveSubscriptions({ lineIds, quietHours: selectQuietHours(getState()) }));
+    const { lineIds, quietHours } = selectLineAlerts(getState());
+    const others = lineIds.filter((id) => id !== lineId);
+    return dispatch(saveSubscriptions({ lineIds: enabled ? [...others, lineId] : others, quietHours }));
   };
 }

@@ -17,7 +17,7 @@ export class BackendPushChannel implements PushChannel {
     const answer = await Notifications.requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true },
     });
-    return answer.granted;
+    return answer.status === 'granted';
   }
 
   getChannelId(): Promise<string> {

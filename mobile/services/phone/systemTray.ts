@@ -23,8 +23,9 @@ interface Posting {
 }
 
 async function getPermission(): Promise<Permission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
+  // Android's `granted` stays true when notifications are switched off as a whole. `status` does not.
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return 'granted';
   return canAskAgain ? 'unasked' : 'denied';
 }
 

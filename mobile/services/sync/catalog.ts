@@ -1,7 +1,5 @@
 import type { Catalog } from '@noriba/contract';
 import { catalogDownloaded, selectCatalog } from '@/store/catalogSlice';
-import { selectDevice } from '@/store/deviceSlice';
-import { subscriptionsQueued } from '@/store/outboxSlice';
 import { ALL_TAGS, api } from '../endpoints';
 import { request } from '../request';
 import type { AppThunk } from '../store';
@@ -20,7 +18,5 @@ export function refreshCatalog(): AppThunk<Promise<void>> {
 
     dispatch(catalogDownloaded(reply.data));
     dispatch(api.util.invalidateTags([...ALL_TAGS]));
-    // The server may have refused a choice of lines that was made from the old catalog.
-    if (selectDevice(getState()).installId) dispatch(subscriptionsQueued());
   };
 }

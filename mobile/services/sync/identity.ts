@@ -9,6 +9,7 @@ import {
 } from '@/store/deviceSlice';
 import { selectLanguage } from '@/store/preferencesSlice';
 import { selectWatches, watchAmended } from '@/store/watchesSlice';
+import { discardGeneratedChannelId } from '../channelId';
 import { request } from '../request';
 import { serverNow } from '../serverClock';
 import type { AppThunk } from '../store';
@@ -44,8 +45,10 @@ export function identifyPhone(): AppThunk<Promise<void>> {
     const identifier = await device.getIdentifier();
     const known = selectDevice(getState());
     if (identifier === null || identifier === known.identifier) return;
-    if (known.identifier !== null && known.installId !== null) dispatch(startAfresh(randomUUID()));
+    const isAnotherPhone = known.identifier !== null;
+    if (isAnotherPhone && known.installId !== null) dispatch(startAfresh(randomUUID()));
     dispatch(phoneIdentified(identifier));
+    if (isAnotherPhone) await discardGeneratedChannelId();
   };
 }
 

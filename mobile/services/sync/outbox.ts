@@ -2,7 +2,7 @@ import type { ExpressWatch, Subscriptions, WatchInput } from '@noriba/contract';
 import { selectDevice } from '@/store/deviceSlice';
 import { selectOutbox, writeSettled, type QueuedWrite } from '@/store/outboxSlice';
 import { writeRefused } from '@/store/sessionSlice';
-import { selectQuietHours, selectSubscribedLineIds } from '@/store/subscriptionsSlice';
+import { selectLineAlerts } from '@/store/subscriptionsSlice';
 import { selectWatch, watchAmended, watchDeleted, watchEdited } from '@/store/watchesSlice';
 import { failureOf, type Refused } from '../apiFailure';
 import { request, type ServerCall } from '../request';
@@ -26,8 +26,8 @@ function callFor(write: QueuedWrite, state: RootState): ServerCall | null {
   if (!installId) return null;
 
   if (write.kind === 'saveSubscriptions') {
-    const lines = selectSubscribedLineIds(state).map((lineId) => ({ lineId, enabled: true }));
-    const data: Subscriptions = { lines, quietHours: selectQuietHours(state) };
+    const { lineIds, quietHours } = selectLineAlerts(state);
+    const data: Subscriptions = { lines: lineIds.map((lineId) => ({ lineId, enabled: true })), quietHours };
     return { method: 'PUT', url: '/subscriptions', data, installId };
   }
 
