@@ -28,6 +28,7 @@ export const detourRouteSchema = z.object({
   totalMin: z.int(),
   transfers: z.int(),
   diagramUrl: z.string().nullable().describe("A path on the server's own address"),
+  diagramText: z.string().nullable().describe('What the diagram shows, in words'),
 });
 export type DetourRoute = z.infer<typeof detourRouteSchema>;
 

@@ -8,8 +8,9 @@ import {
 } from '@noriba/contract';
 import type { Instant, Network } from '../network';
 import type { Closure } from '../operations';
-import { walkMeters } from './changes';
+import { minutesOnFoot, walkMeters, type Changes } from './changes';
 import { throughOf } from './describeJourney';
+import { diagramInWords } from './diagram';
 import { linesOf, type Ends, type Itinerary } from './itinerary';
 import { linkTaken, nearestLink, type SubstituteLink } from './substituteLinks';
 
@@ -19,6 +20,7 @@ const WALK: Localized = { en: 'Walk', ja: '徒歩' };
 
 interface Context {
   network: Network;
+  changes: Changes;
   closures: readonly Closure[];
   language: Language;
 }
@@ -40,7 +42,7 @@ function describeRoute(
   link: SubstituteLink | undefined,
   context: Context,
 ): DetourRoute {
-  const { network, closures, language } = context;
+  const { network, changes, closures, language } = context;
   // Rounding the times rather than the legs makes the legs add up.
   const minuteOf = (instant: Instant): number => Math.round((instant - itinerary.departure) / MINUTE_MS);
 
@@ -72,6 +74,7 @@ function describeRoute(
     totalMin: minuteOf(itinerary.arrival),
     transfers: itinerary.transfers,
     diagramUrl: link ? diagramUrl(link, language) : null,
+    diagramText: link ? diagramInWords(link, minutesOnFoot(changes, link.from, link.to), language) : null,
   };
 }
 

@@ -57,6 +57,14 @@ function walkText({ from, to }: SubstituteLink, minutes: number): Localized {
   return { en: `${meters} m · ${minutes} min walk`, ja: `${meters}m・徒歩${minutes}分` };
 }
 
+export function diagramInWords(link: SubstituteLink, minutes: number, language: Language): string {
+  const [from, to, line] = [link.from, link.to, link.substitute].map(({ names }) => names[language]);
+  const walk = walkText(link, minutes)[language];
+  return { en: `${from} to ${to} (${line}): ${walk}`, ja: `${from}から${to}（${line}）まで ${walk}` }[
+    language
+  ];
+}
+
 /** A pale line colour is darkened until it reads as text on the ground. */
 function readable(color: string): string {
   const channels = [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));

@@ -73,7 +73,12 @@ export function createRouting({ network, clock }: Core, { operations }: { operat
           return queue.run(async () => {
             const closures = operations.closures();
             const detours = await findDetours(router, ends, clock.now());
-            return describeDetours(detours, ends, { network, closures, language: languageOf(request) });
+            return describeDetours(detours, ends, {
+              network,
+              changes,
+              closures,
+              language: languageOf(request),
+            });
           });
         },
       );

@@ -1,1 +1,19 @@
-export const detour = {};
+export const detour = {
+  title: 'Detour',
+  search: 'Find detour',
+  changeStations: 'Change stations',
+  hintTitle: 'Get around a suspension',
+  hint: 'Choose two stations. Routes include other companies’ lines and short walks.',
+  suspendedNow: 'Suspended now',
+  avoiding: 'Avoiding the suspended section',
+  byRail: 'By rail and on foot',
+  substitute: 'Substitute',
+  substituteLine: 'Substitute line',
+  change: 'Change',
+  changeAt: 'At {{station}}',
+  diagram: 'Route diagram',
+  typicalNote: 'Times are typical, and leave out the wait for the first train.',
+  none: 'No detour found; use alternative transport info.',
+  noneHint: 'Service status gives any alternative transport and the resumption time.',
+  seeStatus: 'See service status',
+};

@@ -1,3 +1,46 @@
 import type { planner as english } from '../en/planner';
 
-export const planner: typeof english = {};
+export const planner: typeof english = {
+  title: '乗換案内',
+  includeBuses: 'バスを利用する',
+  search: '経路を検索',
+  recent: '検索履歴',
+  hintTitle: '目的地までまとめて検索',
+  hint: '出発地と到着地を選んでください。検索した区間はここに表示されます。',
+
+  resultsTitle: '検索結果',
+  when: { departure: '{{day}} {{time}} 出発', arrival: '{{day}} {{time}} 到着' },
+  noBuses: 'バスを除く',
+  changeSearch: '条件を変更',
+  earlier: '前の時間',
+  later: '後の時間',
+  none: '経路が見つかりませんでした',
+  noneHint: '時刻を変えるか、近くの駅・バス停でお試しください。',
+  noneByRailHint: 'バスを利用すると見つかる場合があります。',
+  liveNote: '時刻は現在の遅れを含みます。運転見合わせ区間と運休の列車は除いています。',
+
+  merit: { first: '先着', last: '出発が最も遅い', quickest: '最短時間', easiest: '乗換最少' },
+  noTransfers: '乗換なし',
+  transfers_one: '乗換{{count}}回',
+  transfers_other: '乗換{{count}}回',
+  onFoot: '徒歩のみ',
+  departed: '出発済み',
+
+  leaves: '{{time}}発',
+  arrives: '{{time}}着',
+  arrivalMark: '着',
+  departureMark: '発',
+  wait: '待ち時間 {{duration}}',
+  tightChange: '乗換時間わずか',
+  walk: '徒歩 {{meters}}m',
+  boundFor: '{{place}}行き',
+  boardAt: '{{platform}}番のりば発',
+  boardAtStand: '{{platform}}番のりば発',
+  alightAt: '{{platform}}番のりば着',
+  through: '{{station}}から{{line}}へ直通（乗換不要）',
+  stops_one: '{{count}}駅',
+  stops_other: '{{count}}駅',
+  busStops_one: '{{count}}停留所',
+  busStops_other: '{{count}}停留所',
+  seats: '空席を確認',
+};
