@@ -1,2 +1,12 @@
+export { buildCatalog } from './catalog';
+export { entryOf, groupBy } from './collections';
+export { dateOfDay, dayOfDate, instantOf } from './days';
+export { metersBetween } from './geometry';
+export { gapsBetween } from './lines/paths';
+export { inspectNetwork, loadNetwork, type Inspection } from './loadNetwork';
+export { requireLine, requireStation, requireTimetable } from './lookups';
+export { operatorJsonSchema } from './operatorFile';
 export { operatorSchema, type OperatorFile } from './operatorSchema';
+export { describeSetAside, NetworkError } from './problems';
+export { catalogRoutes } from './routes';
 export * from './types';

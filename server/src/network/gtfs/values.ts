@@ -1,0 +1,80 @@
+import { DAY_MS } from '@noriba/contract';
+import { quoted } from '../problems';
+import type { Day } from '../types';
+
+/** A value that can't be read. The table's reader adds the file and line. */
+export class ValueError extends Error {}
+
+const ZERO = 48;
+const COLON = 58;
+const TIME = /^(\d{1,3}):([0-5]?\d)(?::([0-5]?\d)(?:\.0+)?)?(?:\s*([ap])\.?m\.?)?$/i;
+const DATE = /^(\d{4})(?:(\d\d)(\d\d)(?:\.0+)?|[-/.年](\d\d?)[-/.月](\d\d?)日?(?:[ T]0?0:00(?::00)?)?)$/;
+
+function unreadable(column: string, text: string, expected: string): ValueError {
+  return new ValueError(`${column} is ${quoted(text)}; write ${expected}`);
+}
+
+/** The number that a stretch of digits spells, or NaN. */
+function digitsOf(text: string, from: number, to: number): number {
+  let value = from < to ? 0 : NaN;
+  for (let at = from; at < to; at++) {
+    const digit = text.charCodeAt(at) - ZERO;
+    if (!(digit >= 0 && digit <= 9)) return NaN;
+    value = value * 10 + digit;
+  }
+  return value;
+}
+
+/** Also reads `3.0`, which is how data frames save a column that has gaps. */
+export function parseInteger(column: string, text: string, max = 2 ** 31 - 1): number {
+  let value = digitsOf(text, 0, text.length);
+  if (Number.isNaN(value) && /^\d+\.00?$/.test(text)) value = Number(text);
+  if (value <= max) return value;
+  throw unreadable(column, text, `a whole number from 0 to ${max}`);
+}
+
+/** Seconds from the service day's start. */
+export function parseTime(column: string, text: string): number {
+  const end = text.length;
+  if (end >= 7 && end <= 8 && text.charCodeAt(end - 3) === COLON && text.charCodeAt(end - 6) === COLON) {
+    const hours = digitsOf(text, 0, end - 6);
+    const minutes = digitsOf(text, end - 5, end - 3);
+    const seconds = digitsOf(text, end - 2, end);
+    if (hours >= 0 && minutes < 60 && seconds < 60) return hours * 3600 + minutes * 60 + seconds;
+  }
+
+  const [, hour, minutes, seconds = 0, half] = TIME.exec(text) ?? [];
+  if (!hour || (half && Number(hour) > 12)) {
+    throw unreadable(column, text, 'a time such as 05:39:00, or 24:10:00 after midnight');
+  }
+  const hours = half ? (Number(hour) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
+  return hours * 3600 + Number(minutes) * 60 + Number(seconds);
+}
+
+/** Only with the year first: 01/02/2027 could be in January or in February. */
+export function parseDate(column: string, text: string): Day {
+  const [year, month, day] = (DATE.exec(text) ?? []).slice(1).filter(Boolean).map(Number);
+  const date = new Date(Date.UTC(year, month - 1, day));
+  if (date.getUTCMonth() === month - 1 && date.getUTCDate() === day) return date.getTime() / DAY_MS;
+  throw unreadable(column, text, 'a date as year, month and day, such as 20270107 or 2027-01-07');
+}
+
+export function parseFlag(column: string, text: string): boolean {
+  if (/^(1(\.00?)?|true|yes)$/i.test(text)) return true;
+  if (/^(0(\.00?)?|false|no|)$/i.test(text)) return false;
+  throw unreadable(column, text, '1 or 0');
+}
+
+/** NaN where the value is empty. */
+export function parseDegrees(column: string, text: string, max: number): number {
+  if (text === '') return NaN;
+  const degrees = Number(text.replace(',', '.').replace('−', '-'));
+  if (Math.abs(degrees) <= max) return degrees;
+  throw unreadable(column, text, `degrees from -${max} to ${max}, such as 35.6812`);
+}
+
+/** `#RRGGBB`, or `null`. A spreadsheet takes 009900 for a number, and drops its leading zeros. */
+export function parseColor(text: string): string | null {
+  const hex = /^\d+$/.test(text) ? text.padStart(6, '0') : text.replace('#', '');
+  return /^[0-9a-f]{6}$/i.test(hex) ? `#${hex.toUpperCase()}` : null;
+}
