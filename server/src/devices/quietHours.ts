@@ -13,16 +13,16 @@ function halfHourOf(time: string): number {
   return Number(time.slice(0, 2)) * 2 + (time.endsWith(':30') ? 1 : 0);
 }
 
-/** Hours that end as they start are no time at all: the other reading would silence every notice. */
 export function quietSpanOf(hours: QuietHours | null): QuietSpan {
-  return hours && hours.start !== hours.end
+  return hours
     ? { quietStart: halfHourOf(hours.start), quietEnd: halfHourOf(hours.end) }
     : { quietStart: null, quietEnd: null };
 }
 
+/** Hours that end as they start are no time at all: the other reading would silence every notice. */
 export function isQuietAt({ quietStart, quietEnd }: QuietSpan, halfHour: number | null): boolean {
   if (quietStart === null || quietEnd === null || halfHour === null) return false;
-  return quietStart < quietEnd
+  return quietStart <= quietEnd
     ? halfHour >= quietStart && halfHour < quietEnd
     : halfHour >= quietStart || halfHour < quietEnd;
 }
