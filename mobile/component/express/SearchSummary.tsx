@@ -1,27 +1,21 @@
-import { standardOpensOn, type ExpressQuery, type ExpressTrain } from '@noriba/contract';
+import { standardOpensOn, type ExpressQuery } from '@noriba/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LeadCard } from '@/component/common/LeadCard';
 import { Strip } from '@/component/common/Strip';
-import { useFormats } from '@/i18n/useFormats';
-import { useNames } from '@/i18n/useNames';
+import { useWording } from '@/i18n/useWording';
 import { dotted } from '@/utils/joinParts';
 import { useSearchWindow } from './useSearchWindow';
 
 interface SearchSummaryProps {
   search: ExpressQuery;
-  trains: ExpressTrain[];
-  now: number;
+  seatsAsOf?: string | null;
 }
 
 /** What was searched for, and on a premium-only date when the other trains open. */
-export function SearchSummary({ search, trains, now }: SearchSummaryProps): ReactElement {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  const names = useNames();
+export function SearchSummary({ search, seatsAsOf }: SearchSummaryProps): ReactElement {
+  const { t, formats, names, now } = useWording();
   const { lastStandardDate, lastDate } = useSearchWindow(formats.dateKey(now));
   const date = formats.dateKey(search.at);
-  const seatsAsOf = trains.find((train) => train.seatsAsOf)?.seatsAsOf;
   const othersOpen = formats.date(standardOpensOn(date, names.catalog.express.windowDays));
 
   return (

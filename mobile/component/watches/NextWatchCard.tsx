@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/component/common/Card';
 import { Text } from '@/component/common/Text';
-import { useNow } from '@/context/useNow';
+import { useWording } from '@/i18n/useWording';
 import { useAppSelector } from '@/store/hooks';
 import { selectNextWatch, type Watch } from '@/store/watchesSlice';
 import { spoken } from '@/utils/joinParts';
 import { IconLine } from './IconLine';
-import { useWatchWords } from './useWatchWords';
+import { watchWords } from './watchWords';
 import { WatchSummary } from './WatchSummary';
 
 interface NextWatchCardProps {
@@ -21,8 +20,9 @@ export function NextWatchCard({ onPress }: NextWatchCardProps): ReactElement | n
 }
 
 function NextWatch({ watch, onPress }: NextWatchCardProps & { watch: Watch }): ReactElement {
-  const { t } = useTranslation();
-  const words = useWatchWords(watch, useNow());
+  const wording = useWording();
+  const { t } = wording;
+  const words = watchWords(watch, wording);
   return (
     <Card
       tone={words.lost ? 'held' : 'plain'}

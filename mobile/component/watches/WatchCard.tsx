@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/component/common/Button';
 import { Card } from '@/component/common/Card';
 import { Spoken } from '@/component/common/Spoken';
 import { Text } from '@/component/common/Text';
 import { Touchable } from '@/component/common/Touchable';
+import { useWording } from '@/i18n/useWording';
 import type { Watch } from '@/store/watchesSlice';
 import { IconLine } from './IconLine';
-import { useWatchWords } from './useWatchWords';
+import { watchWords } from './watchWords';
 import { WatchSummary } from './WatchSummary';
 
 interface WatchCardProps {
   watch: Watch;
-  now: number;
   /** The one that the rider came for, from a notice or from Top. */
   highlighted: boolean;
   onEdit(): void;
@@ -23,14 +22,14 @@ interface WatchCardProps {
 
 export function WatchCard({
   watch,
-  now,
   highlighted,
   onEdit,
   onDelete,
   onFindAnother,
 }: WatchCardProps): ReactElement {
-  const { t } = useTranslation();
-  const words = useWatchWords(watch, now);
+  const wording = useWording();
+  const { t } = wording;
+  const words = watchWords(watch, wording);
   const cancelled = watch.state === 'cancelled';
   const expired = watch.state === 'expired';
   const action = expired ? 'delete' : 'edit';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Pill } from '@/component/common/Pill';
 import { Text } from '@/component/common/Text';
 import type { Watch } from '@/store/watchesSlice';
-import type { WatchWords } from './useWatchWords';
+import type { WatchWords } from './watchWords';
 
 /** A watched train's name, state, time and stations. */
 export function WatchSummary({ watch, words }: { watch: Watch; words: WatchWords }): ReactElement {

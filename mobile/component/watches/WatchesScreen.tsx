@@ -1,6 +1,5 @@
 import { DAY_MS, WATCH_PURGE_AFTER_MS } from '@noriba/contract';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Picture } from '@/component/common/art/Picture';
 import { EmptyState } from '@/component/common/EmptyState';
@@ -11,9 +10,7 @@ import { Strip } from '@/component/common/Strip';
 import { Text } from '@/component/common/Text';
 import { showToast } from '@/component/common/Toasts';
 import type { StackProps } from '@/component/types';
-import { useNow } from '@/context/useNow';
-import { useFormats } from '@/i18n/useFormats';
-import { useNames } from '@/i18n/useNames';
+import { useWording } from '@/i18n/useWording';
 import { refreshAll } from '@/services/actions/refresh';
 import { deleteWatch } from '@/services/actions/watches';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -28,11 +25,8 @@ import { WatchCard } from './WatchCard';
 const ROOM_ABOVE = 180;
 
 export function WatchesScreen({ navigation, route }: StackProps<'Watches'>): ReactElement {
-  const { t } = useTranslation();
+  const { t, formats, names, now } = useWording();
   const dispatch = useAppDispatch();
-  const formats = useFormats();
-  const { language } = useNames();
-  const now = useNow();
   const watches = useAppSelector(selectWatches);
   const online = useAppSelector(selectOnline);
   const scroller = useRef<ScrollView>(null);
@@ -50,7 +44,7 @@ export function WatchesScreen({ navigation, route }: StackProps<'Watches'>): Rea
 
   function remove(watch: Watch): void {
     dispatch(deleteWatch(watch.id));
-    showToast(t('watches.deleted', { train: watch.names[language] }), 'done');
+    showToast(t('watches.deleted', { train: watch.names[names.language] }), 'done');
   }
 
   function findAnother({ depStationId, arrStationId, depTime }: Watch): void {
@@ -87,7 +81,7 @@ export function WatchesScreen({ navigation, route }: StackProps<'Watches'>): Rea
             <SwipeToDelete onDelete={() => remove(watch)}>
               <WatchCard
                 watch={watch}
-                now={now}
+
                 highlighted={opened}
                 onEdit={() => setEditingId(watch.id)}
                 onDelete={() => remove(watch)}

@@ -1,12 +1,10 @@
 import { REMINDER_STEP_MIN, reminderHasPassed, SECOND_MS, type ExpressWatch } from '@noriba/contract';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow } from '@/context/useNow';
-import { useFormats } from '@/i18n/useFormats';
-import { useNames } from '@/i18n/useNames';
+import { useWording } from '@/i18n/useWording';
 import type { NoticeChoices } from '@/services/actions/watches';
 import { dotted } from '@/utils/joinParts';
-import { useReminderWords } from './useReminderWords';
+import { reminderDue } from './watchWords';
 
 /** The picker opens at the first of these that is still ahead. */
 const SUGGESTED_OFFSETS = [30, 20, 10];
@@ -30,11 +28,9 @@ export function useNoticeForm(
   saved: NoticeChoices | undefined,
   purpose: 'new' | 'edit',
 ): NoticeForm {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  const names = useNames();
-  const now = useNow(SECOND_MS);
-  const words = useReminderWords(train.depTime, now);
+  // Each second, so that the form never offers a save that would be refused.
+  const wording = { ...useWording(), now: useNow(SECOND_MS) };
+  const { t, formats, names, now } = wording;
   const hasPassed = (offset: number): boolean => reminderHasPassed(Date.parse(train.depTime), offset, now);
   const savedOffset = saved?.reminderOffsetMin ?? null;
   const blocks = (offset: number): boolean =>
@@ -54,7 +50,7 @@ export function useNoticeForm(
   return {
     subject: dotted(train.names[names.language], boarding),
     choices: { cancelNotice, reminderOffsetMin: reminding ? offsetMin : null },
-    reminderDue: words.when(offsetMin),
+    reminderDue: reminderDue(train.depTime, offsetMin, wording),
     reminderPassed: reminding && blocks(offsetMin),
     setCancelNotice,
     setReminding,

@@ -46,7 +46,7 @@ export const express: typeof english = {
     times: '{{departure}}発、{{arrival}}着',
     leavesOn: '{{date}}に発車',
     crossesSuspension: '運転見合わせ区間を通るため、運休となる場合があります。',
-    watched: '通知を設定済み',
+    watched: '登録済み',
     buy: '購入',
     buySpoken: '{{train}}を購入',
     watch: '通知設定',
@@ -72,7 +72,7 @@ export const express: typeof english = {
     confirm: '保存して予約サイトへ',
     skip: '通知を設定せずに進む',
     skipWatched: '設定を変更せずに進む',
-    full: '通知を設定できる列車は{{limit}}件までです。先に1件削除してください。',
-    saved: '通知を設定しました',
+    full: '登録できる列車は{{limit}}件までです。先に1件削除してください。',
+    saved: '「登録した特急」に保存しました',
   },
 };

@@ -1,26 +1,26 @@
 import type { watches as english } from '../en/watches';
 
 export const watches: typeof english = {
-  title: '通知を設定した特急',
+  title: '登録した特急',
   next: '次に乗る特急',
   offline: 'オフライン · 変更は接続後に送信されます',
-  footnote: '通知の設定は特急券の予約ではありません。終了した列車は{{days}}日後に削除されます。',
+  footnote: '登録だけでは特急券は予約されません。終了した列車は{{days}}日後に削除されます。',
   empty: {
-    title: '通知を設定した列車はありません',
+    title: '登録した特急はありません',
     hint: '特急を検索して「購入」をタップすると、乗車前や運休時のお知らせを設定できます。',
     action: '列車を検索',
   },
 
-  state: { active: '設定中', cancelled: '運休', reinstated: '運休取り消し', expired: '終了' },
+  state: { active: '登録中', cancelled: '運休', reinstated: '運休取り消し', expired: '終了' },
   unlisted: '現在のダイヤにありません',
   unsynced: '送信待ち',
   boarding: '{{day}} {{station}} {{time}}発',
   findAnother: 'ほかの列車を探す',
   editSpoken: '{{train}}の通知を編集',
-  deleteSpoken: '{{train}}の通知を削除',
+  deleteSpoken: '{{train}}の登録を削除',
   editTitle: '通知を編集',
-  deleteWatch: 'この列車の通知を削除',
-  deleted: '{{train}}の通知を削除しました',
+  deleteWatch: '登録を削除',
+  deleted: '{{train}}の登録を削除しました',
 
   cancelNotice: {
     label: '運休になったら知らせる',
