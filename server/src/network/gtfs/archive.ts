@@ -1,14 +1,14 @@
-import { on } from 'node:events';
+import { openAsBlob } from 'node:fs';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
-import { promisify } from 'node:util';
-import { crc32 } from 'node:zlib';
-import { open, type Entry, type Options, type ZipFile } from 'yauzl';
+import { BlobReader, ZipReader, type FileEntry } from '@zip.js/zip.js';
+import { sumOf } from '../collections';
 import { messageOf, NetworkError } from '../problems';
 import { LINE_TOO_LONG, MAX_LINE_BYTES, MAX_UNPACKED_BYTES, TOO_LARGE } from './limits';
 
 export const LINE_FEED = 10;
 export const CARRIAGE_RETURN = 13;
+/** Lets another thread unpack while this one parses. */
+const CHUNKS_AHEAD = 8;
 
 /** The tables of a GTFS zip, by their usual names such as `stops.txt`. */
 export interface Archive {
@@ -18,7 +18,6 @@ export interface Archive {
   sizeOf(table: string): number;
   /** The table's bytes, in pieces that each end with a line. */
   blocksOf(table: string): AsyncGenerator<Buffer>;
-  close(): void;
 }
 
 function asNetworkError(error: unknown, file: string): NetworkError {
@@ -26,24 +25,18 @@ function asNetworkError(error: unknown, file: string): NetworkError {
   return new NetworkError(file, `it can't be read as a zip (${messageOf(error)})`);
 }
 
-function tableNameOf(entry: Entry): string {
-  return path.posix.basename(entry.fileName.toLowerCase()).replace(/(\.txt)?\.(csv|tsv|txt)$/, '.txt');
+/** Some Windows tools write backslashes. */
+function pathOf(entry: FileEntry): string {
+  return entry.filename.replaceAll('\\', '/');
+}
+
+function tableNameOf(entry: FileEntry): string {
+  return path.posix.basename(pathOf(entry).toLowerCase()).replace(/(\.txt)?\.(csv|tsv|txt)$/, '.txt');
 }
 
 /** The tables are those beside stop_times.txt, in whichever folder that is. */
-async function listTables(zip: ZipFile, file: string): Promise<Map<string, Entry>> {
-  const entries: Entry[] = [];
-  let unpacked = 0;
-  const listing = on(zip, 'entry', { close: ['end'] }) as AsyncIterable<[Entry]>;
-  zip.readEntry();
-  for await (const [entry] of listing) {
-    unpacked += entry.uncompressedSize;
-    if (unpacked > MAX_UNPACKED_BYTES) throw new NetworkError(file, TOO_LARGE);
-    entries.push(entry);
-    zip.readEntry();
-  }
-
-  const folderOf = (entry: Entry): string => path.posix.dirname(entry.fileName);
+function findTables(entries: readonly FileEntry[], file: string): Map<string, FileEntry> {
+  const folderOf = (entry: FileEntry): string => path.posix.dirname(pathOf(entry));
   const folders = [...new Set(entries.filter((one) => tableNameOf(one) === 'stop_times.txt').map(folderOf))];
   if (folders.length === 0) throw new NetworkError(file, 'it has no stop_times.txt, which GTFS requires');
   const folder = folders.includes('.') ? '.' : folders[0];
@@ -51,22 +44,30 @@ async function listTables(zip: ZipFile, file: string): Promise<Map<string, Entry
     throw new NetworkError(file, `it holds a feed in each of ${folders.join(' and ')}; zip them one by one`);
   }
 
-  const tables = new Map<string, Entry>();
+  const tables = new Map<string, FileEntry>();
   for (const entry of entries.filter((one) => folderOf(one) === folder)) {
     const table = tableNameOf(entry);
-    if (!tables.has(table) || entry.fileName.endsWith(table)) tables.set(table, entry);
+    if (!tables.has(table) || entry.filename.endsWith(table)) tables.set(table, entry);
   }
   return tables;
 }
 
-async function* readBlocks(zip: ZipFile, entry: Entry | undefined, file: string): AsyncGenerator<Buffer> {
+function unpack(entry: FileEntry): ReadableStream<Uint8Array> {
+  let fail: (error: unknown) => void;
+  const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>(
+    { start: (controller) => void (fail = (error) => controller.error(error)) },
+    undefined,
+    { highWaterMark: CHUNKS_AHEAD },
+  );
+  entry.getData(writable, { checkSignature: true }).catch((error) => fail(error));
+  return readable;
+}
+
+async function* readBlocks(entry: FileEntry | undefined, file: string): AsyncGenerator<Buffer> {
   if (!entry) return;
   let rest: Buffer = Buffer.alloc(0);
-  let checksum = 0;
   try {
-    const stream = await promisify<Entry, Readable>(zip.openReadStream.bind(zip))(entry);
-    for await (const chunk of stream as AsyncIterable<Buffer>) {
-      checksum = crc32(chunk, checksum);
+    for await (const chunk of unpack(entry)) {
       const bytes = Buffer.concat([rest, chunk]);
       // A carriage return at the very end may be half of a CRLF.
       const end = bytes.lastIndexOf(LINE_FEED) + 1 || bytes.lastIndexOf(CARRIAGE_RETURN, -2) + 1;
@@ -77,25 +78,27 @@ async function* readBlocks(zip: ZipFile, entry: Entry | undefined, file: string)
   } catch (error) {
     throw asNetworkError(error, file);
   }
-  if (checksum !== entry.crc32) throw new NetworkError(file, 'it is damaged: its checksum is wrong');
   if (rest.length > 0) yield Buffer.concat([rest, Buffer.of(LINE_FEED)]);
 }
 
 export async function openArchive(dir: string, file: string): Promise<Archive> {
-  let opened: ZipFile | undefined;
+  let entries: FileEntry[];
   try {
-    const options = { lazyEntries: true, autoClose: false };
-    const zip = (opened = await promisify<string, Options, ZipFile>(open)(path.join(dir, file), options));
-    const tables = await listTables(zip, file);
-    const fileOf = (table: string): string => `${file}/${tables.get(table)?.fileName ?? table}`;
-    return {
-      fileOf,
-      sizeOf: (table) => tables.get(table)?.uncompressedSize ?? 0,
-      blocksOf: (table) => readBlocks(zip, tables.get(table), fileOf(table)),
-      close: () => zip.close(),
-    };
+    const zip = new ZipReader(new BlobReader(await openAsBlob(path.join(dir, file))), {
+      useWebWorkers: false,
+    });
+    entries = (await zip.getEntries()).filter((entry) => !entry.directory);
   } catch (error) {
-    opened?.close();
     throw asNetworkError(error, file);
   }
+  if (sumOf(entries, (entry) => entry.uncompressedSize) > MAX_UNPACKED_BYTES)
+    throw new NetworkError(file, TOO_LARGE);
+
+  const tables = findTables(entries, file);
+  const fileOf = (table: string): string => `${file}/${tables.get(table)?.filename ?? table}`;
+  return {
+    fileOf,
+    sizeOf: (table) => tables.get(table)?.uncompressedSize ?? 0,
+    blocksOf: (table) => readBlocks(tables.get(table), fileOf(table)),
+  };
 }

@@ -37,39 +37,33 @@ export async function readFeed(
   onProgress: (message: string) => void,
 ): Promise<Feed> {
   const archive = await openArchive(dir, file);
-  try {
-    checkTables(archive, file);
-    await checkStopTimeCount(archive);
-    const source: FeedSource = { archive, setAside: new SetAsideList(), onProgress };
+  checkTables(archive, file);
+  await checkStopTimeCount(archive);
+  const source: FeedSource = { archive, setAside: new SetAsideList(), onProgress };
 
-    const translate = await readTranslations(source);
-    const { agencies, timeZone } = await readAgencies(source, translate);
-    const stops = await readStops(source, translate);
-    const routes = await readRoutes(source, agencies, translate);
-    const services = await readServices(source);
-    const trips = await readTrips(source, routes, services);
-    const times = assignCalls(await readStopTimeRows(source, trips, stops), trips, stops.list);
-    await readFrequencies(source, trips);
-    const transfers = await readTransfers(source, stops, trips);
+  const translate = await readTranslations(source);
+  const { agencies, timeZone } = await readAgencies(source, translate);
+  const stops = await readStops(source, translate);
+  const routes = await readRoutes(source, agencies, translate);
+  const services = await readServices(source);
+  const trips = await readTrips(source, routes, services);
+  const times = assignCalls(await readStopTimeRows(source, trips, stops), trips, stops.list);
+  await readFrequencies(source, trips);
+  const transfers = await readTransfers(source, stops, trips);
 
-    const usable = trips.list.filter((trip) => trip.calls.stops.length > 0);
-    const setAside = source.setAside.all();
-    if (usable.length === 0) throw noTrips(file, setAside);
-    return {
-      file,
-      timeZone,
-      agencies,
-      originDay: services.originDay,
-      stops: stops.list,
-      routes: [...routes.values()]
-        .filter((route) => route !== null)
-        .sort((a, b) => a.sortOrder - b.sortOrder),
-      trips: usable,
-      transfers,
-      setAside,
-      ...times,
-    };
-  } finally {
-    archive.close();
-  }
+  const usable = trips.list.filter((trip) => trip.calls.stops.length > 0);
+  const setAside = source.setAside.all();
+  if (usable.length === 0) throw noTrips(file, setAside);
+  return {
+    file,
+    timeZone,
+    agencies,
+    originDay: services.originDay,
+    stops: stops.list,
+    routes: [...routes.values()].filter((route) => route !== null).sort((a, b) => a.sortOrder - b.sortOrder),
+    trips: usable,
+    transfers,
+    setAside,
+    ...times,
+  };
 }
