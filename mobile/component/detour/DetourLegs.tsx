@@ -1,5 +1,5 @@
 import type { DetourLeg } from '@noriba/contract';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '@/i18n/useFormats';
@@ -9,51 +9,21 @@ import { Icon } from '../common/Icon';
 import { Spoken } from '../common/Spoken';
 import { Text } from '../common/Text';
 import { LegBar } from '../planner/LegBar';
+import { detourRows, type DetourRow } from './detourRows';
 
 export function DetourLegs({ legs }: { legs: DetourLeg[] }): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   return (
     <View className="gap-2">
-      {legs.map(({ lineId, from, to, minutes, meters, waitMin = 0, through = [], substitute }, index) => (
-        <Fragment key={index}>
-          {waitMin > 0 && (
-            <Row
-              title={t('detour.change')}
-              details={[t('detour.changeAt', { station: names.stationName(from) })]}
-              minutes={waitMin}
-            />
-          )}
-          <Row
-            title={lineId ? names.lineName(lineId) : t('planner.walk', { meters })}
-            details={[
-              names.trip(from, to),
-              ...through.map((onto) =>
-                t('planner.through', {
-                  line: names.lineName(onto.lineId),
-                  station: names.stationName(onto.stationId),
-                }),
-              ),
-            ]}
-            minutes={minutes}
-            lineIds={lineId ? [lineId, ...through.map((onto) => onto.lineId)] : []}
-            substitute={substitute}
-          />
-        </Fragment>
+      {detourRows(legs, { t, names }).map((row, index) => (
+        <Row key={index} {...row} />
       ))}
     </View>
   );
 }
 
-interface RowProps {
-  title: string;
-  details: string[];
-  minutes: number;
-  lineIds?: string[];
-  substitute?: boolean;
-}
-
-function Row({ title, details, minutes, lineIds, substitute }: RowProps): ReactElement {
+function Row({ title, details, minutes, lineIds, substitute }: DetourRow): ReactElement {
   const { t } = useTranslation();
   const duration = useFormats().duration(minutes);
   return (

@@ -2,14 +2,13 @@ import type { Journey, JourneyQuery } from '@noriba/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNow } from '@/context/useNow';
-import { useFormats } from '@/i18n/useFormats';
-import { useNames } from '@/i18n/useNames';
+import { useWording } from '@/i18n/useWording';
 import { useJourneysQuery } from '@/services/api';
 import { dotted } from '@/utils/joinParts';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Header } from '../common/Header';
+import { LastUpdated } from '../common/LastUpdated';
 import { LeadCard } from '../common/LeadCard';
 import { Loaded } from '../common/Loaded';
 import { RoundButton } from '../common/RoundButton';
@@ -22,10 +21,7 @@ import { adjacentSearches, journeyKey, meritsOf } from './journeyFacts';
 import type { RideActions } from './RideDetails';
 
 export function JourneyResultsScreen({ navigation, route }: StackProps<'JourneyResults'>): ReactElement {
-  const { t } = useTranslation();
-  const names = useNames();
-  const formats = useFormats();
-  const now = useNow();
+  const { t, names, formats, now } = useWording();
   const search = route.params;
   const query = useJourneysQuery(search);
 
@@ -71,7 +67,7 @@ export function JourneyResultsScreen({ navigation, route }: StackProps<'JourneyR
         )}
       />
       <Loaded query={query} skeleton={<Skeleton count={4} height={132} />}>
-        {(journeys) =>
+        {(journeys, fetchedAt) =>
           journeys.length === 0 ? (
             <EmptyState title={t('planner.none')} {...whenNoneFound} />
           ) : (
@@ -88,6 +84,7 @@ export function JourneyResultsScreen({ navigation, route }: StackProps<'JourneyR
                 />
               ))}
               <MoreJourneys shown={journeys} onSearch={(changes) => navigation.setParams(changes)} />
+              <LastUpdated at={fetchedAt} />
             </>
           )
         }

@@ -40,7 +40,7 @@ export function PlaceRow({ stationId, before, after }: PlaceRowProps): ReactElem
         note,
         isTight && t('planner.tightChange'),
       )}
-      className="min-h-touch flex-row flex-wrap items-center gap-x-2 rounded-xl bg-band px-3 py-2"
+      className="min-h-touch flex-row flex-wrap content-center items-center gap-x-2 rounded-xl bg-band px-3 py-2"
     >
       <View className="min-w-[72px]">
         {arrival && <Time time={arrival} mark={t('planner.arrivalMark')} isMinor={Boolean(departure)} />}

@@ -12,6 +12,7 @@ import { StatePill } from '../common/StatePill';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { TypeTag } from '../common/TypeTag';
+import { throughNotes } from './journeyFacts';
 import { RideStops } from './RideStops';
 
 export interface RideActions {
@@ -66,9 +67,7 @@ function Vehicle({ leg }: { leg: RideLeg }): ReactElement {
   const notes = [
     leg.depPlatform &&
       t(leg.mode === 'bus' ? 'planner.boardAtStand' : 'planner.boardAt', { platform: leg.depPlatform }),
-    ...leg.through.map(({ lineId, stationId }) =>
-      t('planner.through', { line: names.lineName(lineId), station: names.stationName(stationId) }),
-    ),
+    ...throughNotes(leg.through, { t, names }),
     leg.mode === 'rail' && leg.arrPlatform && t('planner.alightAt', { platform: leg.arrPlatform }),
   ].filter(Boolean);
 

@@ -7,6 +7,7 @@ import {
   type SearchBy,
 } from '@noriba/contract';
 import type { TFunction } from 'i18next';
+import type { Wording } from '@/i18n/useWording';
 
 export type Merit = 'first' | 'last' | 'quickest' | 'easiest';
 
@@ -32,6 +33,15 @@ export function transfersText(t: TFunction, route: { transfers: number; legs: { 
   return route.transfers === 0
     ? t('planner.noTransfers')
     : t('planner.transfers', { count: route.transfers });
+}
+
+export function throughNotes(
+  through: RideLeg['through'],
+  { t, names }: Pick<Wording, 't' | 'names'>,
+): string[] {
+  return through.map(({ lineId, stationId }) =>
+    t('planner.through', { line: names.lineName(lineId), station: names.stationName(stationId) }),
+  );
 }
 
 /** What a journey is best at among those shown. A merit that all of them share is none. */

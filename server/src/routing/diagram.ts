@@ -85,6 +85,9 @@ export function drawDiagram(link: SubstituteLink, minutes: number, language: Lan
     height: HEIGHT,
     viewBox: `0 0 ${WIDTH} ${HEIGHT}`,
   };
+  const namesFitOneRow =
+    textWidth(to.names[language], 13) / 2 + textWidth(substitute.names[language], 11) <
+    RIGHT - STATION_X - 16;
   return element('svg', { ...frame, 'xml:lang': language }, [
     element('rect', { width: WIDTH, height: HEIGHT, rx: 12, fill: GROUND }),
     ...ownTrack(LEFT, line.color, closed === 'both'),
@@ -96,7 +99,7 @@ export function drawDiagram(link: SubstituteLink, minutes: number, language: Lan
     ...pill(walkText(link, minutes)[language]),
     label(substitute.names[language], 11, RIGHT - STATION_X - 18, {
       x: RIGHT,
-      y: SUBSTITUTE_Y - 11,
+      y: SUBSTITUTE_Y + (namesFitOneRow ? 24 : -11),
       'text-anchor': 'end',
       fill: readable(substitute.color),
     }),

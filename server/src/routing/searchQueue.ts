@@ -4,6 +4,11 @@ import { Refusal } from '../http';
 const MAX_WAITING = 500;
 const SLICE_MS = 4;
 
+const BUSY = {
+  en: 'Many riders are searching right now. Please try again in a moment.',
+  ja: 'ただいま検索が混み合っています。しばらくしてからもう一度お試しください。',
+};
+
 /** Awaited between steps of a search. It lets other requests in once searches have had their slice. */
 export type Pause = () => Promise<void> | void;
 
@@ -25,12 +30,7 @@ export function createSearchQueue(maxWaiting: number = MAX_WAITING): SearchQueue
   const pause: Pause = () => (performance.now() < sliceEnd ? undefined : setImmediate().then(startSlice));
 
   async function run<Result>(search: () => Promise<Result>): Promise<Result> {
-    if (waiting >= maxWaiting) {
-      throw new Refusal(429, 'searchBusy', {
-        en: 'Many riders are searching right now. Please try again in a moment.',
-        ja: 'ただいま検索が混み合っています。しばらくしてからもう一度お試しください。',
-      });
-    }
+    if (waiting >= maxWaiting) throw new Refusal(429, 'searchBusy', BUSY, { 'retry-after': 2 });
     // Requests that arrive together are all read before the first of them is searched.
     if (waiting++ === 0) tail = setImmediate().then(startSlice);
     const result = tail.then(pause).then(search);
