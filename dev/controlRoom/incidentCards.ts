@@ -41,7 +41,7 @@ function incidentCard(network: Network, incident: OperatorIncident): Html {
       'resolve',
       { values: { id }, layout: 'wrap' },
       html`<button class="primary grow">Resolve</button>
-        <button class="grow" name="mistaken" value="true">Withdraw as a mistake</button>`,
+        <button class="grow" name="mistaken" value="true" title="It was posted by mistake">Withdraw</button>`,
     )}
     <details>
       <summary>Revise</summary>

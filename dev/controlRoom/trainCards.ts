@@ -56,7 +56,7 @@ function trainCard({ network, railway }: Controls, working: Working, report?: Ru
         </button>`,
       )}
     </div>
-    <div class="pair">
+    <div class="pair uneven">
       ${formations.length > 0 && actionForm('stock', { values, on: 'change' }, select('Rolling stock', 'formationId', formationId ? formations : [['', 'Unknown'], ...formations], formationId))}
       ${railway && actionForm('delay', { values, on: 'change' }, select('Added delay', 'minutes', delays, railway.delayOf(working)))}
     </div>

@@ -41,7 +41,7 @@ button.wide {
 }
 button.grow {
   flex: 1;
-  padding: 0 8px;
+  padding: 0;
 }
 select,
 input {
@@ -88,11 +88,24 @@ legend {
   padding: 0 4px 6px;
 }
 summary {
+  display: flex;
+  align-items: center;
+  gap: 8px;
   width: fit-content;
   padding: 12px 0;
   margin-block: -8px;
   font-size: 13px;
   font-weight: 700;
+}
+summary::after {
+  content: '';
+  padding: 2.5px;
+  border: solid;
+  border-width: 0 2px 2px 0;
+  transform: translateY(-2px) rotate(45deg);
+}
+details[open] > summary::after {
+  transform: translateY(2px) rotate(225deg);
 }
 details[open] > summary {
   margin-bottom: 0;
@@ -131,6 +144,8 @@ details[open] > summary {
 .segments > * {
   display: flex;
   flex: auto;
+  min-width: auto;
+  overflow-wrap: normal;
   align-items: center;
   justify-content: center;
   gap: 8px;
@@ -188,5 +203,24 @@ details[open] > summary {
 @keyframes leave {
   to {
     visibility: hidden;
+  }
+}
+
+@media (min-width: 421px) {
+  .pair.uneven {
+    grid-template-columns: 5fr 2fr;
+  }
+}
+@media (max-width: 420px) {
+  .segments,
+  .panel {
+    font-size: 13px;
+    line-height: 18px;
+  }
+  .panel {
+    padding-inline: 16px;
+  }
+  .row {
+    gap: 8px;
   }
 }

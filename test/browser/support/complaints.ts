@@ -1,7 +1,7 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
-const FAILED_REQUEST = /^Failed to load resource: /;
+const FAILED_REQUEST = /^(Failed to load resource|WebSocket connection to \S+ failed): /;
 const OFFLINE = /net::ERR_INTERNET_DISCONNECTED/;
 
 export function isOutside(address: string): boolean {

@@ -16,6 +16,10 @@ export async function controlConnection(context: BrowserContext, appUrl: string,
     else sockets.push(socket, socket.connectToServer());
   });
 
+  // A page that `serveAppFile` supplies counts as public, and needs leave to call the stack on loopback.
+  // An older Chromium knows neither the rule nor the permission.
+  await context.grantPermissions(['local-network-access']).catch(() => {});
+
   /** A phone has the app installed, so its files load without a network. */
   async function serveAppFile(route: Route) {
     await route.fulfill({ response: await route.fetch() });
