@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { AlertFacts } from '../db/schema/incidents';
-import type { Instant, Network } from '../network';
+import { entryOf, type Instant, type Network } from '../network';
 import type { FeedSnapshot } from '../realtime';
 import { currentPeriod } from './alerts/periods';
 import { digestOf, readAlerts, usableId } from './alerts/readAlerts';
@@ -45,8 +45,7 @@ function claimsByEntity(network: Network, snapshot: FeedSnapshot, now: Instant):
     if (!period) continue;
     const lineIds = new Set(sections.map(({ lineId }) => lineId));
     const spareId = usableId(`${id}~${digestOf([...lineIds].sort().join())}`);
-    const claims = byEntity.get(id) ?? [];
-    byEntity.set(id, claims);
+    const claims = entryOf(byEntity, id, () => []);
     const twin = claims.find((claim) => claim.spareId === spareId)?.facts.sections;
     const since = Number.isFinite(period.start) ? period.start : snapshot.producedAt;
     if (twin)

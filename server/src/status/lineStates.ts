@@ -1,5 +1,5 @@
 import type { Language, LineState, ServiceStatus } from '@noriba/contract';
-import type { Instant, Line, Network } from '../network';
+import { groupBy, type Instant, type Line, type Network } from '../network';
 import { isOpen, newestFirst, type IncidentRecord } from './lifecycle';
 import { presentFacts } from './present';
 import { closedGaps, placeSections, severity, type PlacedSection } from './sections';
@@ -20,11 +20,7 @@ export function disruptionsOf(network: Network, incidents: readonly IncidentReco
       placeSections(network, incident.facts.sections).map((section) => ({ ...section, incident })),
     )
     .sort((a, b) => severity(b.state) - severity(a.state));
-  const byLine = new Map<Line, Disruption[]>();
-  for (const disruption of ranked) {
-    if (!byLine.get(disruption.line)?.push(disruption)) byLine.set(disruption.line, [disruption]);
-  }
-  return byLine;
+  return groupBy(ranked, ({ line }) => line);
 }
 
 export function lineState(disruptions: Disruptions, line: Line): LineState {

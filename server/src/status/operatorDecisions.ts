@@ -1,7 +1,7 @@
 import { inEachLanguage, type IncidentInput, type Localized, type Section } from '@noriba/contract';
 import type { IncidentFacts } from '../db/schema/incidents';
 import { Refusal } from '../http';
-import { requireLine, requireStation, type Instant, type Network } from '../network';
+import type { Instant, Network } from '../network';
 import type { Decision } from './incidentStore';
 import { endIncident, isOpen, openIncident, reviseIncident, type IncidentRecord } from './lifecycle';
 import { sameSections } from './sections';
@@ -15,7 +15,7 @@ export function unknownIncident(): Refusal {
 
 export function putIncident(network: Network, id: string, input: IncidentInput, now: Instant): Decision {
   for (const section of input.sections) checkSection(network, section);
-  for (const lineId of input.altLines ?? []) requireLine(network, lineId);
+  for (const lineId of input.altLines ?? []) lookUp(network.lineById, lineId, 'unknownLine');
   return {
     ids: [id],
     apply(known): IncidentRecord[] {
@@ -55,9 +55,17 @@ function factsOf(
   };
 }
 
+/** An incident names many ids, so the refusal says which one is wrong. */
+function lookUp<T>(byId: ReadonlyMap<string, T>, id: string, code: 'unknownLine' | 'unknownStation'): T {
+  const found = byId.get(id);
+  if (found) return found;
+  const [en, ja] = code === 'unknownLine' ? ['line', '路線'] : ['station', '駅'];
+  throw new Refusal(404, code, { en: `There is no ${en} "${id}".`, ja: `${ja}「${id}」はありません。` });
+}
+
 function checkSection(network: Network, { lineId, state, fromStationId, toStationId }: Section): void {
   const refusal = (message: Localized): Refusal => new Refusal(422, 'invalidSection', message);
-  const { role, names, stations } = requireLine(network, lineId);
+  const { role, names, stations } = lookUp(network.lineById, lineId, 'unknownLine');
   if (role !== 'own') {
     throw refusal({
       en: `${names.en} is not one of the operator's own rail lines.`,
@@ -66,7 +74,7 @@ function checkSection(network: Network, { lineId, state, fromStationId, toStatio
   }
   const ends = [fromStationId, toStationId]
     .filter((id) => id !== undefined)
-    .map((id) => requireStation(network, id));
+    .map((id) => lookUp(network.stationById, id, 'unknownStation'));
   const stray = ends.find((station) => !stations.includes(station));
   if (stray) {
     throw refusal({

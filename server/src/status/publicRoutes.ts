@@ -2,7 +2,7 @@ import type { Language } from '@noriba/contract';
 import { advisorySchema, idSchema, incidentSchema, serviceStatusSchema } from '@noriba/contract/schemas';
 import { z } from 'zod';
 import { languageOf, prepareJson, sendPrepared, type Api, type PreparedJson } from '../http';
-import type { Network } from '../network';
+import { entryOf, type Network } from '../network';
 import type { IncidentRecord } from './lifecycle';
 import { unknownIncident } from './operatorDecisions';
 import { presentIncident } from './present';
@@ -41,8 +41,7 @@ export function publicRoutes(api: Api, network: Network, reads: Reads): void {
       const incident = await reads.incident(request.params.id);
       if (!incident) throw unknownIncident();
       const language = languageOf(request);
-      const prepared = preparedIncidents.get(incident) ?? {};
-      preparedIncidents.set(incident, prepared);
+      const prepared = entryOf(preparedIncidents, incident, () => ({}));
       sendPrepared(
         request,
         reply,

@@ -1,5 +1,5 @@
 import { DAY_MS, directionId, SECOND_MS, type Departure, type Language } from '@noriba/contract';
-import type { Day, Instant, Network, Run, Station } from '../network';
+import { entryOf, type Day, type Instant, type Network, type Run, type Station } from '../network';
 import type { Operations, Train } from '../operations';
 import { destinationFrom, stopsFor } from './destination';
 import { compareHeadings, directionsAt, firstFrom, type Direction, type Heading } from './directions';
@@ -111,8 +111,7 @@ function indexAltered(trains: readonly Train[]): AlteredIndex {
     calls.forEach(({ station, canBoard, expectedDeparture }, call) => {
       if (!canBoard) return;
       const { line, way } = run.pattern.hops[call];
-      const leaving = { line, way, run, day, call, expected: expectedDeparture };
-      if (!byStation.get(station)?.push(leaving)) byStation.set(station, [leaving]);
+      entryOf(byStation, station, () => []).push({ line, way, run, day, call, expected: expectedDeparture });
     });
   }
   const index = { runs: new Set(trains.map(({ run }) => run)), byStation };

@@ -1,5 +1,5 @@
 import { directionId, WAYS } from '@noriba/contract';
-import { CAN_BOARD, type Hop, type Station } from '../network';
+import { CAN_BOARD, entryOf, groupBy, type Hop, type Station } from '../network';
 
 /** Room for a departure's number below its time, within a float's 53 bits. */
 const ORDINALS = 2 ** 26;
@@ -23,19 +23,14 @@ export function compareHeadings(a: Heading, b: Heading): number {
 
 /** Built when a station is first asked for, since a large network has millions of departures. */
 export function directionsAt(station: Station): readonly Direction[] {
-  let directions = byStation.get(station);
-  if (!directions) byStation.set(station, (directions = indexStation(station)));
-  return directions;
+  return entryOf(byStation, station, () => indexStation(station));
 }
 
 function indexStation(station: Station): Direction[] {
-  const visitsById = new Map<string, Station['visits']>();
-  for (const visit of station.visits) {
-    if (!(visit.pattern.access[visit.call] & CAN_BOARD)) continue;
-    const { line, way } = visit.pattern.hops[visit.call];
-    const id = directionId(line.id, way);
-    if (!visitsById.get(id)?.push(visit)) visitsById.set(id, [visit]);
-  }
+  const boarded = station.visits.filter(({ pattern, call }) => pattern.access[call] & CAN_BOARD);
+  const visitsById = groupBy(boarded, ({ pattern, call }) =>
+    directionId(pattern.hops[call].line.id, pattern.hops[call].way),
+  );
   return Array.from(visitsById, ([id, visits]) => indexDirection(id, visits)).sort(compareHeadings);
 }
 

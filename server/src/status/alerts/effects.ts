@@ -1,6 +1,6 @@
 import { WAYS } from '@noriba/contract';
 import type { StoredSection } from '../../db/schema/incidents';
-import type { Line, Network, Route, Station } from '../../network';
+import { entryOf, type Line, type Network, type Route, type Station } from '../../network';
 import { trainsOf, type TrainGroup } from './lineTrains';
 import type { Scope } from './selectors';
 
@@ -41,7 +41,7 @@ function scopesByLine(network: Network, scopes: readonly Scope[]): Map<Line, Sco
   for (const scope of scopes.filter(({ trip }) => !trip)) {
     for (const line of scope.lines) {
       if (line.role !== 'own' || !trainsOf(network, line).some((group) => names(scope, group))) continue;
-      if (!byLine.get(line)?.push(scope)) byLine.set(line, [scope]);
+      entryOf(byLine, line, () => []).push(scope);
     }
   }
   return new Map([...byLine].sort(([a], [b]) => a.index - b.index));

@@ -1,5 +1,5 @@
 import type { Way } from '@noriba/contract';
-import type { Line, Network, Route } from '../../network';
+import { entryOf, type Line, type Network, type Route } from '../../network';
 
 /** The trips of one route and direction_id that run one way along a line. */
 export interface TrainGroup {
@@ -18,13 +18,11 @@ const byNetwork = new WeakMap<Network, Map<Line, TrainGroup[]>>();
 
 /**
  * Alerts name routes, and a line is track, so this says whose trains are a line's own. A route that reaches
- * it with under half of its trips is a visitor, and so is a limited express that runs over several lines.
+ * it with under half of its trips is a visitor, and so is a limited express.
  * Visitors count only on a line that has nothing else.
  */
 export function trainsOf(network: Network, line: Line): readonly TrainGroup[] {
-  let byLine = byNetwork.get(network);
-  if (!byLine) byNetwork.set(network, (byLine = groupByLine(network)));
-  return byLine.get(line) ?? [];
+  return entryOf(byNetwork, network, () => groupByLine(network)).get(line) ?? [];
 }
 
 /** The routes that an alert must name in order to mean the whole line. */
@@ -37,9 +35,8 @@ function groupByLine(network: Network): Map<Line, TrainGroup[]> {
   const visiting = new Map<Line, TrainGroup[]>();
   for (const use of routeUses(network)) {
     for (const [line, { trips, groups }] of use.lines) {
-      const visits = trips * 2 < use.trips || (use.express && use.lines.size > 1);
-      const byLine = visits ? visiting : own;
-      byLine.set(line, [...(byLine.get(line) ?? []), ...groups]);
+      const visits = trips * 2 < use.trips || use.express;
+      entryOf(visits ? visiting : own, line, () => []).push(...groups);
     }
   }
   return new Map([...visiting, ...own]);
@@ -49,8 +46,7 @@ function routeUses(network: Network): Iterable<RouteUse> {
   const uses = new Map<Route, RouteUse>();
   for (const { parts, pattern, express } of network.runs) {
     parts.forEach(({ route, directionId, firstCall }, index) => {
-      let use = uses.get(route);
-      if (!use) uses.set(route, (use = { trips: 0, express: express !== null, lines: new Map() }));
+      const use = entryOf(uses, route, () => ({ trips: 0, express: express !== null, lines: new Map() }));
       use.trips++;
       const counted = new Set<Line>();
       const end = parts[index + 1]?.firstCall ?? pattern.hops.length;
@@ -66,8 +62,7 @@ function routeUses(network: Network): Iterable<RouteUse> {
 }
 
 function countTrip(use: RouteUse, line: Line, group: TrainGroup): void {
-  let onLine = use.lines.get(line);
-  if (!onLine) use.lines.set(line, (onLine = { trips: 0, groups: [] }));
+  const onLine = entryOf(use.lines, line, () => ({ trips: 0, groups: [] }));
   onLine.trips++;
   const known = onLine.groups.some(
     ({ way, directionId }) => way === group.way && directionId === group.directionId,

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { idSchema } from '@noriba/contract/schemas';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
-import type { Instant, Network } from '../../network';
+import { entryOf, type Instant, type Network } from '../../network';
 import type { FeedSnapshot } from '../../realtime';
 import { alertText, type AlertText } from './alertText';
 import { delayEffect, noServiceEffect, type Effect } from './effects';
@@ -29,9 +29,11 @@ const readings = new WeakMap<FeedSnapshot, AlertFeed>();
 
 /** Reads a snapshot once, however many ask. */
 export function readAlerts(network: Network, snapshot: FeedSnapshot): AlertFeed {
-  let feed = readings.get(snapshot);
-  if (feed) return feed;
-  feed = { alerts: [], unmatchedIds: [] };
+  return entryOf(readings, snapshot, () => readFeed(network, snapshot));
+}
+
+function readFeed(network: Network, snapshot: FeedSnapshot): AlertFeed {
+  const feed: AlertFeed = { alerts: [], unmatchedIds: [] };
   for (const entity of snapshot.entities) {
     if (!entity.alert || entity.isDeleted) continue;
     const id = usableId(entity.id);
@@ -39,7 +41,6 @@ export function readAlerts(network: Network, snapshot: FeedSnapshot): AlertFeed 
     if (alert) feed.alerts.push(alert);
     else feed.unmatchedIds.push(id);
   }
-  readings.set(snapshot, feed);
   return feed;
 }
 

@@ -5,7 +5,7 @@ type Ends = readonly string[] | null;
 
 /** The sentences of line notices. Names and times arrive already in the language. */
 export interface Phrases {
-  formats: { time: string; dateAndTime: string };
+  formats: { dateAndTime: string; estimate: string; datedEstimate: string };
   list(names: readonly string[]): string;
   someOfMany(names: readonly string[], others: number): string;
   allLines: string;
@@ -37,7 +37,11 @@ const englishList = new Intl.ListFormat('en-GB');
 const between = (ends: Ends): string => (ends ? ` between ${ends[0]} and ${ends[1]}` : '');
 
 const en: Phrases = {
-  formats: { time: 'H:mm', dateAndTime: 'D MMM [at] H:mm' },
+  formats: {
+    dateAndTime: 'D MMM [at] H:mm',
+    estimate: '[about] H:mm',
+    datedEstimate: '[on] D MMM [at about] H:mm',
+  },
   list: (names) => englishList.format(names),
   someOfMany: (names, others) => `${names.join(', ')} and ${others} more`,
   allLines: 'All lines',
@@ -52,7 +56,7 @@ const en: Phrases = {
   },
   noLongerAffected: (lines) => `This no longer affects ${lines}.`,
   occurred: (when) => `Since ${when}.`,
-  resumes: (when) => (when ? `Expected to resume about ${when}.` : 'Resumption time undetermined.'),
+  resumes: (when) => (when ? `Expected to resume ${when}.` : 'Resumption time undetermined.'),
   alternatives: (lines) => `Alternative transport: ${lines}.`,
   cause: (cause) => `Cause: ${cause}`,
 
@@ -72,7 +76,7 @@ const JA_OUTCOMES = { normal: '平常運転', othersRemain: '一部解消', mist
 const stretch = (ends: Ends, particle: string): string => (ends ? `${ends[0]}～${ends[1]}間${particle}` : '');
 
 const ja: Phrases = {
-  formats: { time: 'H:mm', dateAndTime: 'M月D日 H:mm' },
+  formats: { dateAndTime: 'M月D日 H:mm', estimate: 'H:mm頃', datedEstimate: 'M月D日 H:mm頃' },
   list: (names) => names.join('・'),
   someOfMany: (names, others) => `${names.join('・')}ほか${others}路線`,
   allLines: '全路線',
@@ -87,7 +91,7 @@ const ja: Phrases = {
   },
   noLongerAffected: (lines) => `${lines}への影響は解消しました。`,
   occurred: (when) => `${when}頃発生。`,
-  resumes: (when) => (when ? `運転再開は${when}頃を見込んでいます。` : '運転再開の時刻は未定です。'),
+  resumes: (when) => (when ? `運転再開は${when}を見込んでいます。` : '運転再開の時刻は未定です。'),
   alternatives: (lines) => `${lines}への振替輸送を実施しています。`,
   cause: (cause) => `原因：${cause}`,
 
