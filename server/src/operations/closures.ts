@@ -1,4 +1,4 @@
-import type { Instant, Network } from '../network';
+import { entryOf, type Instant, type Network } from '../network';
 import type { Suspension } from '../status';
 import { serviceDayAt } from './serviceDay';
 import type { Timed } from './timedMemo';
@@ -22,7 +22,7 @@ export function closuresAt(
   });
   const byGap = new Map<number, Closure[]>();
   for (const closure of list) {
-    for (const { index } of closure.gaps) byGap.set(index, [...(byGap.get(index) ?? []), closure]);
+    for (const { index } of closure.gaps) entryOf(byGap, index, () => []).push(closure);
   }
   const estimates = suspensions.flatMap(({ resumeEstimate }) => resumeEstimate ?? []);
   return { value: { list, byGap }, turningPoints: [start, end, ...estimates] };

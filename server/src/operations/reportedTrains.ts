@@ -1,4 +1,4 @@
-import type { Network } from '../network';
+import { entryOf, type Network } from '../network';
 import { matchTripUpdates, type DatedRun, type FeedSnapshot, type TripReport } from '../realtime';
 import { trainIdOf } from './trainIds';
 
@@ -34,9 +34,8 @@ export function readTripUpdates(network: Network, snapshot: FeedSnapshot): TripU
   const { reports, matched, unmatchedIds } = matchTripUpdates(network, snapshot);
   const byId = new Map<string, ReportedTrain>();
   for (const report of reports.toSorted((a, b) => a.firstCall - b.firstCall)) {
-    const id = trainIdOf(report);
-    if (!byId.has(id)) byId.set(id, { run: report.run, day: report.day, reports: [] });
-    byId.get(id)?.reports.push(report);
+    const { run, day } = report;
+    entryOf(byId, trainIdOf(report), () => ({ run, day, reports: [] })).reports.push(report);
   }
   const trains = [...byId.values()];
   const reading = {

@@ -1,6 +1,6 @@
 import type { Localized, RunPatch, SeatState } from '@noriba/contract';
 import { Refusal } from '../../http';
-import { dayOfDate, type Formation, type Network, type Run } from '../../network';
+import { dayOfDate, entryOf, type Formation, type Network, type Run } from '../../network';
 import { findRun, slotOf, type RunChanges, type StretchChange } from '../../operations';
 import type { DatedRun } from '../../realtime';
 import type { RideCalls } from '../rides';
@@ -85,8 +85,11 @@ export function readPatches(network: Network, patches: readonly RunPatch[]): Run
 
     const slot = slotOf(network, dated);
     function add<Value>(bySlot: ChangesBySlot<Value>, value: Value): void {
-      if (!bySlot.has(slot)) bySlot.set(slot, { run: dated.run, day: dated.day, changes: [] });
-      bySlot.get(slot)?.changes.push({ fromCall, toCall, value });
+      entryOf(bySlot, slot, () => ({ run: dated.run, day: dated.day, changes: [] })).changes.push({
+        fromCall,
+        toCall,
+        value,
+      });
     }
     if (seatState !== undefined) add(seats, seatState);
     if (formationId !== undefined) add(formations, formationOf(network, formationId, refuse));

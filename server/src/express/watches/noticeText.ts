@@ -12,7 +12,7 @@ export function watchNoticeText(
   alighting: Call,
 ): NoticeText {
   const [calendarDate, clockTime] = calendar.format(boarding.departure).split('T');
-  const [date, time] = [spokenDate(calendarDate), clockTime.slice(0, 5)];
+  const [date, time] = [spokenDate(calendarDate), clockTime.slice(0, 5).replace(/^0/, '')];
   const [from, to] = [boarding.station.names, alighting.station.names];
   const ride = {
     en: `The ${time} from ${from.en} to ${to.en} on ${date.en}`,

@@ -84,7 +84,9 @@ export function createWatchWrites(
   return {
     save: (deviceId, input) =>
       withOwnWatches(deviceId, input.id, async (tx, own, named) => {
-        const boarding = own.find((row) => sameBoarding(row, input));
+        // A new timetable may have given the watch's train another key since the phone queued this.
+        const { trainNo } = named && !network.runsByKey.has(input.trainNo) ? named : input;
+        const boarding = own.find((row) => sameBoarding(row, { ...input, trainNo }));
         if (boarding?.arrStationId === input.arrStationId) return changeChoices(tx, boarding, input);
 
         const ride = requireRide(input);

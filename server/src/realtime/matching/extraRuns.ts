@@ -110,6 +110,15 @@ function similarPatterns(stations: readonly Station[], routeId: string | null | 
     .map(([pattern]) => pattern);
 }
 
+/** The timetabled train that tells an added one's service type. */
+function modelRun(origin: Station, similar: readonly Pattern[], routeId: string | null | undefined): Run {
+  for (const pattern of [...similar, ...origin.visits.map((visit) => visit.pattern)]) {
+    const ofRoute = pattern.runs.find((run) => run.parts[0].route.id === routeId);
+    if (ofRoute) return ofRoute;
+  }
+  return (similar.find(({ runs }) => !runs[0].express) ?? similar[0]).runs[0];
+}
+
 function borrowHop(patterns: readonly Pattern[], from: Station, to: Station): Hop | null {
   for (const { stations, hops } of patterns) {
     const start = stations.indexOf(from.index);
@@ -137,8 +146,7 @@ export function addedRun(network: Network, update: TripUpdate): DatedRun | null 
   const hops = stations.slice(1).map((to, index) => borrowHop(patterns, stations[index], to));
   if (!isSound || !hops.every((hop) => hop !== null)) return null;
 
-  const { runs, mode } = patterns[0];
-  const model = runs.find((run) => run.parts[0].route.id === trip.routeId) ?? runs[0];
+  const model = modelRun(stations[0], patterns, trip.routeId);
   const part = {
     tripId: trip.tripId.trim(),
     route: network.routeById.get(trip.routeId ?? '') ?? model.parts[0].route,
@@ -157,7 +165,7 @@ export function addedRun(network: Network, update: TripUpdate): DatedRun | null 
       formation: null,
     },
     {
-      mode,
+      mode: model.pattern.mode,
       stations: Int32Array.from(stations, (station) => station.index),
       access: new Uint8Array(calls.length).fill(CAN_BOARD | CAN_ALIGHT),
       hops,

@@ -1,6 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@noriba/contract';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
-import { instantOf, type Day, type Instant, type Network, type Run } from '../../network';
+import { groupBy, instantOf, type Day, type Instant, type Network, type Run } from '../../network';
 import { arrivalSeconds, callRange, departureSeconds, stationOfStop } from './calls';
 import { dayOfField, given, secondsOfField } from './fields';
 import type { TripHints, TripMatch } from './types';
@@ -91,12 +91,11 @@ function runsByStart(network: Network, trip: Descriptor): Run[] | undefined {
   if (!trip.routeId || start === null) return undefined;
   let index = startIndexes.get(network);
   if (!index) {
-    startIndexes.set(network, (index = new Map<string, Run[]>()));
-    for (const run of network.runs) {
+    index = groupBy(network.runs, (run) => {
       const [{ route, directionId }] = run.parts;
-      const key = `${departureSeconds(run, 0)} ${directionId} ${route.id}`;
-      index.set(key, [...(index.get(key) ?? []), run]);
-    }
+      return `${departureSeconds(run, 0)} ${directionId} ${route.id}`;
+    });
+    startIndexes.set(network, index);
   }
   return index.get(`${start} ${given(trip, 'directionId')} ${trip.routeId}`);
 }

@@ -63,25 +63,32 @@ function approachOf(report: VehicleReport, track: readonly Step[], calls: Expect
   return passing.length > 0 ? expectedStep(passing, calls, report.observedAt) : undefined;
 }
 
+/** The steps since the train's last stop. */
+function stepsLeadingTo(approach: Step, track: readonly Step[], { run, point }: VehicleReport): Step[] {
+  let lastStop = approach.hop;
+  while (lastStop > 0 && point && !run.pattern.access[lastStop]) lastStop--;
+  return track.filter((step) => step.hop >= lastStop && step.index <= approach.index);
+}
+
 /** Where on its own track a train is. Null if the feed doesn't tell, or puts it somewhere else. */
 export function placeVehicle(report: VehicleReport, calls: Expectations): Place | null {
+  const { call, status, point, observedAt } = report;
   const track = trackOf(report.run.pattern);
   if (track.length === 0) return null;
-  if (report.call === 0) return atStartOf(track[0]);
-
+  if (call === 0) return atStartOf(track[0]);
   const approach = approachOf(report, track, calls);
-  if (!approach) {
-    const nearest = nearestSteps(track, report.point);
-    return nearest.length > 0 ? settle(expectedStep(nearest, calls, report.observedAt), track, report) : null;
-  }
-  if (report.status === 'stopped') return atEndOf(approach, track);
+  if (approach && status === 'stopped') return atEndOf(approach, track);
 
-  // On its way to its next stop, a train may be in any gap since its last one.
-  let lastStop = approach.hop;
-  while (lastStop > 0 && report.point && !report.run.pattern.access[lastStop]) lastStop--;
-  const possible = track.filter((step) => step.hop >= lastStop && step.index <= approach.index);
-  const nearest = nearestSteps(possible, report.point);
-  if (nearest.length === 0 && (report.status === 'incoming' || report.call === null)) return within(approach);
-  const step = expectedStep(nearest.length > 0 ? nearest : possible, calls, report.observedAt);
-  return report.status === null ? settle(step, track, report) : within(step);
+  // The next stop narrows the search, unless the coordinates lie nowhere near the way to it.
+  const possible = approach ? stepsLeadingTo(approach, track, report) : [];
+  for (const steps of [possible, track]) {
+    const nearest = nearestSteps(steps, point);
+    if (nearest.length === 0) continue;
+    const step = expectedStep(nearest, calls, observedAt);
+    return approach && status ? within(step) : settle(step, track, report);
+  }
+  if (!approach) return null;
+  return within(
+    status === 'incoming' || call === null ? approach : expectedStep(possible, calls, observedAt),
+  );
 }
