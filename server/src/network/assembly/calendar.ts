@@ -27,7 +27,6 @@ export function buildCalendar(own: Feed, { services }: ServiceTable, runs: reado
   const ownDays = services.reduce((all, { feed, days }) => (feed === own ? all | days : all), 0n).toString(2);
   const lastDay = own.originDay + ownDays.length - 1;
   const ownRuns = runs.filter((run) => services[run.service].feed === own);
-  const ownTrains = ownRuns.filter((run) => run.pattern.mode === 'rail');
   const runsOn = dateLookup(origins, bits);
 
   return {
@@ -36,7 +35,7 @@ export function buildCalendar(own: Feed, { services }: ServiceTable, runs: reado
     lastDay,
     serviceCount: services.length,
     runsOn,
-    kindOf: rememberByDay(dayKindFinder(ownTrains.length > 0 ? ownTrains : ownRuns, runsOn)),
+    kindOf: rememberByDay(dayKindFinder(ownRuns, runsOn)),
   };
 }
 

@@ -2,6 +2,7 @@ import type { Localized } from '@noriba/contract';
 import { groupBy } from '../collections';
 import type { Company } from '../folder';
 import type { CallList, FeedRoute, FeedTrip } from '../gtfs/types';
+import { asBadge } from '../lines/labels';
 import type { Hop, Mode, Route, Station, Stop } from '../types';
 
 /** A route while the network is put together. */
@@ -29,8 +30,8 @@ export interface Course {
 /** What riders call a route. A short name that fits a badge is left to the badge. */
 function routeNames({ id, mode, shortName, longName }: FeedRoute): Localized {
   if (!shortName || !longName) return longName ?? shortName ?? { en: id, ja: id };
-  if (shortName.ja.replaceAll(' ', '').length <= 3 || longName.ja.includes(shortName.ja)) return longName;
-  if (mode === 'rail' && /\p{Ll}|\p{Lo}/u.test(shortName.ja)) return shortName;
+  if (asBadge(shortName.ja) || longName.ja.includes(shortName.ja)) return longName;
+  if (mode === 'rail' && /\p{Ll}|線$/u.test(shortName.ja)) return shortName;
   return { en: `${shortName.en} ${longName.en}`, ja: `${shortName.ja} ${longName.ja}` };
 }
 
@@ -58,4 +59,11 @@ function routesOf(company: Company): CompanyRoute[] {
 /** Every company's routes, by their ids in the network. */
 export function collectRoutes(companies: readonly Company[]): Map<string, CompanyRoute> {
   return new Map(companies.flatMap(routesOf).map((one) => [one.route.id, one]));
+}
+
+/** Courses that differ only in platforms and the like run over the same track. */
+export function groupByCalls(courses: readonly Course[]): Course[][] {
+  const keyOf = ({ directionId, stations }: Course): string =>
+    `${directionId} ${stations.map(({ index }) => index)}`;
+  return [...groupBy(courses, keyOf).values()];
 }

@@ -18,10 +18,12 @@ export interface Diagram {
   stations: Station[];
   /** Each the way that a `down` train runs. */
   gaps: [Station, Station][];
+  /** How many trips reach each station. Empty where operator.json gives the stations. */
+  traffic: ReadonlyMap<Station, number>;
 }
 
 /** A diagram as it is drawn, one train's path after another. */
-class Drawing implements Diagram {
+class Drawing {
   stations: Station[] = [];
   gaps: [Station, Station][] = [];
   /** 1 for a step down, -1 for a step up. */
@@ -97,25 +99,44 @@ function wayOfTrunk(trunk: readonly Station[], paths: readonly Itinerary[]): num
   return east >= north ? 1 : -1;
 }
 
-/** For a path that shares no gap with the drawing, such as a branch's shuttle. */
+/** For a path that shares no gap with the drawing, such as a branch's shuttle or a diversion. */
 function wayOfShuttle(drawing: Drawing, path: Itinerary): number {
   const [first, last] = [path.stations[0], path.stations[path.stations.length - 1]];
+  if (drawing.has(first) && drawing.has(last)) {
+    return (
+      wayOfDirection(path) || (drawing.stations.indexOf(last) < drawing.stations.indexOf(first) ? -1 : 1)
+    );
+  }
   if (drawing.endsAt(first, 1) || drawing.endsAt(last, -1)) return 1;
   if (drawing.endsAt(first, -1) || drawing.endsAt(last, 1)) return -1;
   return wayOfDirection(path) || (drawing.has(last) ? -1 : 1);
 }
 
+/** With the stations that it passes without stopping. */
+function alongTrack(track: Graph<unknown>, itinerary: Itinerary): Itinerary {
+  const calls = itinerary.stations;
+  const stations = [calls[0]];
+  for (let call = 0; call + 1 < calls.length; call++)
+    stations.push(...pathOfHop(track, calls, call)!.slice(1));
+  return { ...itinerary, stations };
+}
+
 /** A line's stations and gaps, from all that runs on it: the trunk first, then each branch in one piece. */
 export function deriveDiagram(itineraries: readonly Itinerary[]): Diagram {
   const track = deriveTrack(itineraries.map(({ stations }) => stations));
-  const paths = itineraries
-    .map((itinerary) => {
-      const calls = itinerary.stations;
-      const passed = calls.slice(1).flatMap((_, call) => pathOfHop(track, calls, call)!.slice(1));
-      const stations = [calls[0], ...passed];
-      return { ...itinerary, stations, reach: new Set(stations).size };
-    })
-    .sort((a, b) => b.reach - a.reach || b.stations.length - a.stations.length || b.tripCount - a.tripCount);
+  const paths = itineraries.map((itinerary) => alongTrack(track, itinerary));
+  const traffic = new Map<Station, number>();
+  for (const { stations, tripCount } of paths) {
+    for (const station of stations) traffic.set(station, (traffic.get(station) ?? 0) + tripCount);
+  }
+  // By traffic and not by length, or a rare diversion would be the trunk.
+  const weights = new Map(
+    paths.map((path) => [path, sumOf([...new Set(path.stations)], (station) => traffic.get(station)!)]),
+  );
+  paths.sort(
+    (a, b) =>
+      weights.get(b)! - weights.get(a)! || b.stations.length - a.stations.length || b.tripCount - a.tripCount,
+  );
 
   const drawing = new Drawing();
   const drawWay = ({ stations }: Itinerary, way: number): void =>
@@ -129,9 +150,9 @@ export function deriveDiagram(itineraries: readonly Itinerary[]): Diagram {
     const [path] = rest.splice(Math.max(0, touching), 1);
     drawWay(path, drawing.wayOf(path.stations) || wayOfShuttle(drawing, path));
   }
-  return { stations: drawing.stations, gaps: drawing.gaps };
+  return { stations: drawing.stations, gaps: drawing.gaps, traffic };
 }
 
 export function diagramOfStations(stations: readonly Station[]): Diagram {
-  return { stations: [...new Set(stations)], gaps: pairsOf(stations) };
+  return { stations: [...new Set(stations)], gaps: pairsOf(stations), traffic: new Map() };
 }

@@ -1,5 +1,4 @@
 import { crc32 } from 'node:zlib';
-import { inEachLanguage, type Localized } from '@noriba/contract';
 import { groupBy, maxBy } from '../collections';
 import type { Line } from '../types';
 
@@ -31,48 +30,49 @@ export function numberingOf(codes: readonly string[]): string | null {
   return usual.length > codes.length / 2 ? (usual[0] ?? null) : null;
 }
 
-export function asBadge(shortName: Localized | null): string | null {
-  const code = shortName?.ja.normalize('NFKC').replaceAll(' ', '') ?? '';
-  return /^[\p{Lu}\p{Ll}\d+/-]+$/u.test(code) && code.length <= BADGE_LENGTH ? code : null;
+/** A route's short name, if it is a code such as 12A and not a word such as Red. */
+export function asBadge(shortName: string | undefined): string | null {
+  const code = shortName?.normalize('NFKC').replaceAll(' ', '') ?? '';
+  return /^[\p{Lu}\d+/-]+\p{Ll}?$/u.test(code) && code.length <= BADGE_LENGTH ? code : null;
 }
 
-/** Initials of the name that no other line has, where there are any. */
-export function initialsOf(names: Localized, taken: ReadonlySet<string>): string {
-  const words =
-    names.en
-      .toUpperCase()
-      .replace(/\b(LINE|ROUTE|THE)\b/g, '')
-      .match(/[\p{L}\d]+/gu) ?? [];
-  const number = words.find((word) => /\d/.test(word) && word.length <= BADGE_LENGTH);
-  const [first = '•', ...later] = words[0] ?? '';
-  const initials =
-    words
-      .slice(0, 2)
-      .map(([initial]) => initial)
-      .join('') || first;
-  const choices = [number ?? initials, ...later.map((letter) => first + letter)];
+/** A number in the name, or else initials, as far as possible ones that no other line has. */
+function codeFromName(name: string, taken: ReadonlySet<string>): string {
+  const number = /(?<!\d)\d{1,3}(?!\d)/.exec(name)?.[0];
+  const words = name
+    .toUpperCase()
+    .replace(/\b(LINE|ROUTE|THE)\b/g, '')
+    .match(/\p{L}+/gu) ?? ['•'];
+  const [first, ...later] = words[0];
+  const [second = ''] = words.at(1) ?? '';
+  const choices = [number ?? first + second, ...later.map((letter) => first + letter)];
   return choices.find((choice) => !taken.has(choice)) ?? choices[0];
 }
 
-/** Tells apart a company's lines that share a name: by their codes, or else by their ends. */
-export function renameNamesakes(lines: readonly Line[], hasOwnCode: (line: Line) => boolean): void {
-  for (const namesakes of groupBy(
-    lines,
-    (line) => `${line.role} ${line.operator.ja} ${line.names.ja}`,
-  ).values()) {
-    if (namesakes.length === 1) continue;
-    const endsOf = ({ towards }: Line): string => `${towards.up.ja} ${towards.down.ja}`;
-    const codeCount = namesakes.every(hasOwnCode) ? new Set(namesakes.map((line) => line.code)).size : 1;
-    const endsCount = new Set(namesakes.map(endsOf)).size;
-    for (const line of namesakes) {
-      const { names, code, towards } = line;
-      if (codeCount > 1) line.names = inEachLanguage((language) => `${names[language]} (${code})`);
-      else if (endsCount > 1) {
-        line.names = {
-          en: `${names.en} (${towards.up.en} – ${towards.down.en})`,
-          ja: `${names.ja}（${towards.up.ja}～${towards.down.ja}）`,
-        };
-      }
-    }
+/** By the feed's codes for them, or else by their ends. */
+function tellApart(namesakes: readonly Line[]): void {
+  const differIn = (valueOf: (line: Line) => string): boolean => new Set(namesakes.map(valueOf)).size > 1;
+  const byCode = namesakes.every(({ code }) => code) && differIn(({ code }) => code);
+  if (!byCode && !differIn(({ towards }) => `${towards.up.ja} ${towards.down.ja}`)) return;
+  for (const line of namesakes) {
+    const { up, down } = line.towards;
+    line.names = {
+      en: `${line.names.en} (${byCode ? line.code : `${up.en} – ${down.en}`})`,
+      ja: `${line.names.ja}（${byCode ? line.code : `${up.ja}～${down.ja}`}）`,
+    };
+    line.code ||= asBadge(line.id) ?? '';
+  }
+}
+
+/** Tells apart lines of the same name, unless the operator gave it, and gives a code to each that has none. */
+export function finishLabels(lines: readonly Line[], namedByOperator: ReadonlySet<string>): void {
+  const namedByFeed = lines.filter(({ id }) => !namedByOperator.has(id));
+  groupBy(namedByFeed, ({ role, operator, names }) => `${role} ${operator.ja} ${names.ja}`).forEach(
+    tellApart,
+  );
+
+  for (const ofMode of groupBy(lines, ({ role }) => role === 'bus').values()) {
+    const taken = new Set(ofMode.map(({ code }) => code));
+    for (const line of ofMode) taken.add((line.code ||= codeFromName(line.names.en, taken)));
   }
 }

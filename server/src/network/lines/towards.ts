@@ -7,6 +7,7 @@ import { isRoundTrip } from './busWays';
 import type { Diagram } from './diagram';
 
 const MAX_ENDS_NAMED = 2;
+const MIN_SHARE_OF_TRIPS = 0.15;
 const BETWEEN_ENDS: Localized = { en: ' / ', ja: '・' };
 
 function namesOfEnds(ends: readonly Station[]): Localized {
@@ -28,12 +29,24 @@ function farthestFrom(origin: Station, stations: readonly Station[]): Station {
   return maxBy(stations, (station) => metersBetween(origin, station));
 }
 
-/** The ends of the track. A loop has none, and is signed by its sense. */
-export function railTowards({ stations, gaps }: Diagram): Line['towards'] {
+function busiest(ends: readonly Station[], traffic: Diagram['traffic']): Station[] {
+  const tripsTo = (end: Station): number => traffic.get(end) ?? 0;
+  const sorted = ends.toSorted((a, b) => tripsTo(b) - tripsTo(a));
+  return sorted.filter((end) => tripsTo(end) >= tripsTo(sorted[0]) * MIN_SHARE_OF_TRIPS);
+}
+
+/** The ends of the track, but for those that few trains go to. A loop has none, and is signed by its sense. */
+export function railTowards({ stations, gaps, traffic }: Diagram): Line['towards'] {
   const left = new Set(gaps.map(([from]) => from));
   const reached = new Set(gaps.map(([, to]) => to));
-  const down = stations.filter((station) => !left.has(station));
-  const up = stations.filter((station) => !reached.has(station));
+  const down = busiest(
+    stations.filter((station) => !left.has(station)),
+    traffic,
+  );
+  const up = busiest(
+    stations.filter((station) => !reached.has(station)),
+    traffic,
+  );
   if (down.length + up.length === 0) {
     const clockwise = isClockwise(stations);
     return { down: roundTo(stations[0], clockwise), up: roundTo(stations[0], !clockwise) };

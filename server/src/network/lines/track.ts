@@ -68,7 +68,9 @@ function shortenByMap(track: Track, a: Station, b: Station): boolean {
   for (const [from, to] of pairsOf([a, b, a])) {
     const passed = stationsOnTheWay(track, from, to, beside);
     if (passed.length < needed) continue;
-    connect(track, passed[passed.length - 1], to, beside);
+    const nearest = passed[passed.length - 1];
+    for (const onward of track.get(to)!.values()) if (onward.has(from)) onward.add(nearest);
+    connect(track, nearest, to, beside);
     return true;
   }
   connect(track, a, b, beside);
