@@ -14,7 +14,7 @@ interface HeaderProps {
 export function Header({ title, onBack, action }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2 px-gutter py-2">
+    <View className="min-h-[60px] flex-row items-center gap-2 px-gutter py-2">
       <View className="w-touch">
         {onBack && <RoundButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       </View>

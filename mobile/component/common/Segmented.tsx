@@ -32,7 +32,7 @@ export function Segmented<Value extends string>({
             style={chosen ? { boxShadow: tileShadow } : undefined}
           >
             {option.count !== undefined && <CountBadge value={option.count} />}
-            <Text weight={chosen ? 'bold' : 'medium'} className="shrink text-center">
+            <Text weight={chosen ? 'bold' : 'medium'} capped className="shrink text-center">
               {option.label}
             </Text>
           </Touchable>

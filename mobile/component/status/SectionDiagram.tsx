@@ -35,7 +35,7 @@ export function SectionDiagram({ line, section }: { line: Line; section: Section
       )}
     >
       <Text size="secondary" weight="bold" tone="muted" className="mb-1.5">
-        {dotted(t('status.section'), !section.fromStationId && t('status.wholeLine'))}
+        {dotted(t('status.section'), !section.fromStationId && sectionWords(section, wording))}
       </Text>
       <View className="-mb-0.5 flex-row gap-3">
         {termini.map((stationId, side) => (

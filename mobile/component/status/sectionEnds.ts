@@ -1,6 +1,7 @@
-import type { Line } from '@noriba/contract';
+import type { Line, LineState } from '@noriba/contract';
 
 export interface Stretch {
+  state: LineState;
   fromStationId?: string | null;
   toStationId?: string | null;
 }

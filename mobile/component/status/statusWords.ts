@@ -4,8 +4,9 @@ import { dotted, spoken } from '@/utils/joinParts';
 import { shownState } from '../common/StatePill';
 import type { Stretch } from './sectionEnds';
 
-export function sectionWords({ fromStationId, toStationId }: Stretch, { t, names }: Wording): string {
-  if (!fromStationId || !toStationId) return t('status.wholeLine');
+export function sectionWords({ state, fromStationId, toStationId }: Stretch, { t, names }: Wording): string {
+  if (!fromStationId || !toStationId)
+    return t(state === 'partial' ? 'status.oneDirection' : 'status.wholeLine');
   return `${names.stationName(fromStationId)} – ${names.stationName(toStationId)}`;
 }
 
@@ -14,6 +15,12 @@ export function resumptionWords(resumeEstimate: string | null, { t, formats, now
   if (!resumeEstimate) return null;
   const time = formats.stamp(resumeEstimate, now);
   return t(Date.parse(resumeEstimate) < now ? 'status.estimatePassed' : 'status.backAbout', { time });
+}
+
+function substituteWords(lineIds: readonly string[], { t, names }: Wording): string {
+  return t('status.change.altStarted', {
+    lines: lineIds.map(names.lineName).join(t('common.listSeparator')),
+  });
 }
 
 /** A line's status in one breath, for a screen reader. */
@@ -36,8 +43,7 @@ export function shareText(status: ServiceStatus, asOf: number, wording: Wording)
   const details = [
     dotted(sectionWords(status, wording), resumptionWords(status.resumeEstimate, wording)),
     status.cause && t('status.change.cause', { cause: status.cause }),
-    status.altTransport &&
-      t('status.change.altStarted', { lines: spoken(...status.altLines.map(names.lineName)) }),
+    status.altTransport && substituteWords(status.altLines, wording),
   ];
   return [
     `${names.lineName(status.lineId)}: ${t(`common.state.${shownState(status)}`)}`,
@@ -53,7 +59,7 @@ export function revisionWords(
   lineId: string,
   wording: Wording,
 ): string[] {
-  const { t, names, formats, now } = wording;
+  const { t, formats, now } = wording;
   if (revision.kind === 'ended' || revision.kind === 'withdrawn')
     return [t(`status.change.${revision.kind}`)];
 
@@ -76,8 +82,7 @@ export function revisionWords(
     );
   }
   if (altLines.join() !== (before?.altLines ?? []).join()) {
-    const lines = spoken(...altLines.map(names.lineName));
-    changes.push(lines ? t('status.change.altStarted', { lines }) : t('status.change.altEnded'));
+    changes.push(altLines.length > 0 ? substituteWords(altLines, wording) : t('status.change.altEnded'));
   }
   if (before && cause !== before.cause) changes.push(t('status.change.cause', { cause }));
   return changes;

@@ -62,6 +62,8 @@ export function LineBanners({ statuses, onOpen }: LineBannersProps): ReactElemen
 function LargeBanner({ status, onOpen }: LineProps): ReactElement {
   const wording = useWording();
   const delayed = status.state === 'delayed';
+  const tone = delayed ? 'warn' : 'bad';
+  const resumption = resumptionWords(status.resumeEstimate, wording);
   return (
     <Card
       tone={delayed ? 'active' : 'alarm'}
@@ -72,12 +74,19 @@ function LargeBanner({ status, onOpen }: LineProps): ReactElement {
       <LineBadge lineId={status.lineId} size="large" />
       <View className="flex-1">
         <Text weight="bold">{wording.names.lineName(status.lineId)}</Text>
-        <Text size="secondary" weight="bold" tone={delayed ? 'warn' : 'bad'}>
-          <Icon name={STATE_LOOKS[status.state].icon} size={13} tone={delayed ? 'warn' : 'bad'} />{' '}
-          {wording.t(`common.state.${status.state}`)}
-        </Text>
-        <Text size="secondary" tone="muted">
-          {dotted(sectionWords(status, wording), resumptionWords(status.resumeEstimate, wording))}
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text size="secondary" weight="bold" tone={tone} className="max-w-full">
+            <Icon name={STATE_LOOKS[status.state].icon} size={13} tone={tone} />{' '}
+            {wording.t(`common.state.${status.state}`)}
+          </Text>
+          {resumption ? (
+            <Text size="secondary" weight="medium" className="max-w-full">
+              {resumption}
+            </Text>
+          ) : null}
+        </View>
+        <Text size="secondary" tone="muted" numberOfLines={4}>
+          {dotted(sectionWords(status, wording), status.cause)}
         </Text>
       </View>
       <View className="-mx-2">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { Wheel } from './Wheel';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => ({ value: hour, label: String(hour) }));
@@ -56,7 +57,7 @@ export function TimeSheet({
         </View>
       }
     >
-      <View className="flex-row py-2">
+      <View className="w-60 flex-row self-center py-2">
         <Wheel label={t('common.picker.hour')} options={HOURS} value={hour} onChange={setHour} ends="start" />
         <Wheel
           label={t('common.picker.minute')}
@@ -65,6 +66,11 @@ export function TimeSheet({
           onChange={setMinute}
           ends="end"
         />
+        <View aria-hidden className="absolute inset-y-0 left-1/2 -ml-2 w-4 items-center justify-center">
+          <Text size="title" weight="bold" capped>
+            :
+          </Text>
+        </View>
       </View>
     </Sheet>
   );

@@ -23,6 +23,7 @@ export const common = {
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}}',
 
+  listSeparator: ', ',
   train: 'Train',
   cancelled: 'Cancelled',
   delay: '+{{minutes}} min',

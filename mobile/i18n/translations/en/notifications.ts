@@ -17,5 +17,5 @@ export const notifications = {
   notices: 'Notices',
   unread: '{{unread}} new',
   noNotices: 'No notices yet',
-  noNoticesHint: 'News of your lines and watched trains is kept here.',
+  noNoticesHint: 'News of your lines and trains is kept here.',
 };

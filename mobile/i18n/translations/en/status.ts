@@ -9,7 +9,8 @@ export const status = {
   noneChosenHint: 'Pick the lines you ride to see them here and hear when they stop.',
   noLines: 'No rail lines to show',
   noLinesHint: 'Bus timetables and the journey planner are under More.',
-  backAbout: 'back about {{time}}',
+  backAbout: 'Back about {{time}}',
+  oneDirection: 'One direction',
   wholeLine: 'Whole line',
 
   detailTitle: 'Service status',
@@ -20,7 +21,7 @@ export const status = {
   resumeAbout: 'About {{time}}',
   undetermined: 'Undetermined',
   resumePassed: 'This time has passed. Service has not been confirmed as resumed.',
-  estimatePassed: 'estimate of {{time}} has passed',
+  estimatePassed: 'Estimate of {{time}} has passed',
   cause: 'Cause',
   occurred: 'Occurred',
   endedAt: 'Ended',

@@ -9,7 +9,7 @@ export const top = {
   boards: 'Next trains',
   editBoards: 'Edit favourite boards',
   noBoards: {
-    text: 'Put your station’s departure board on Top.',
+    text: 'See your next trains on Top.',
     action: 'Add a station',
   },
 };

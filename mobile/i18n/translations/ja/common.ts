@@ -25,6 +25,7 @@ export const common: typeof english = {
   hours: '{{hours}}時間',
   hoursAndMinutes: '{{hours}}時間{{minutes}}分',
 
+  listSeparator: '、',
   train: '列車',
   cancelled: '運休',
   delay: '+{{minutes}}分',

@@ -12,6 +12,7 @@ export const status: typeof english = {
   noLines: '鉄道の路線がありません',
   noLinesHint: 'バスの時刻表と乗換案内はメニューからご利用いただけます。',
   backAbout: '{{time}}頃 再開見込み',
+  oneDirection: '片方向',
   wholeLine: '全線',
 
   detailTitle: '運行状況',
