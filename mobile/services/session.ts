@@ -1,14 +1,14 @@
 import { setupListeners } from '@reduxjs/toolkit/query/react';
 import { selectCatalog } from '@/store/catalogSlice';
 import { clockOffsetLearned, selectPermission } from '@/store/deviceSlice';
-import { selectOutboxSerial } from '@/store/outboxSlice';
+import { selectChangeCount } from '@/store/outboxSlice';
 import { selectLanguage } from '@/store/preferencesSlice';
 import { notificationOpened, selectClockOffset } from '@/store/sessionSlice';
 import { selectWatches } from '@/store/watchesSlice';
 import { refreshAll } from './actions/refresh';
 import { ALL_TAGS, api } from './endpoints';
 import { whileInForeground } from './foreground';
-import { startForegroundSync } from './foregroundSync';
+import { startForegroundSync } from './connection/foregroundSync';
 import { createListeners, stopAll } from './listeners';
 import { observe, whenRestored } from './observe';
 import type { AppStore, RootState } from './store';
@@ -26,11 +26,11 @@ function selectReminderInputs(state: RootState): unknown[] {
 function runSession(store: AppStore, services: Services): Unsubscribe {
   const { dispatch } = store;
   const { push, clock } = services;
-  const unsent = createListeners();
+  const failures = createListeners();
 
   // A write is tried once even off the screen, since saving a watch is followed by leaving for the browser.
   async function send(): Promise<void> {
-    if (!(await dispatch(sendWrites()))) unsent.emit();
+    if (!(await dispatch(sendWrites()))) failures.emit();
   }
 
   void dispatch(labelTray());
@@ -41,7 +41,7 @@ function runSession(store: AppStore, services: Services): Unsubscribe {
       if (notice.watchId) void dispatch(refreshWatches());
     }),
     push.onOpen((target) => dispatch(notificationOpened(target))),
-    observe(store, selectOutboxSerial, () => void send()),
+    observe(store, selectChangeCount, () => void send()),
     observe(store, selectReminderInputs, () => void dispatch(alignReminders())),
     observe(store, selectLanguage, () => {
       dispatch(api.util.invalidateTags([...ALL_TAGS]));
@@ -60,7 +60,7 @@ function runSession(store: AppStore, services: Services): Unsubscribe {
         return () => dispatch(onFocusLost());
       });
     }),
-    whileInForeground(() => startForegroundSync(store, services, unsent)),
+    whileInForeground(() => startForegroundSync(store, services, failures)),
   );
 }
 

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '@/services/store';
 import type { Permission } from '@/services/types';
 
-export interface Registration {
+interface Registration {
   pushChannelId: string;
   language: Language;
 }
@@ -11,7 +11,8 @@ export interface Registration {
 export interface DeviceState {
   /** The device's only credential. Null until the rider first subscribes or watches. */
   installId: string | null;
-  /** What the server has acknowledged for `installId`. */
+  registered: boolean;
+  /** What the server holds for the device. Null while that is in doubt. */
   registration: Registration | null;
   /** The system's identifier for this phone, kept to notice a restored backup. It is never sent. */
   identifier: string | null;
@@ -21,6 +22,7 @@ export interface DeviceState {
 
 const initialState: DeviceState = {
   installId: null,
+  registered: false,
   registration: null,
   identifier: null,
   permission: 'unasked',
@@ -41,11 +43,16 @@ export const deviceSlice = createSlice({
     installIdTaken(state, { payload }: PayloadAction<string>) {
       state.installId = payload;
     },
-    registered(state, { payload }: PayloadAction<Registration>) {
+    registrationSent(state) {
+      state.registration = null;
+    },
+    registrationAccepted(state, { payload }: PayloadAction<Registration>) {
+      state.registered = true;
       state.registration = payload;
     },
     startedAfresh(state, { payload }: PayloadAction<FreshStart>) {
       state.installId = payload.installId;
+      state.registered = false;
       state.registration = null;
     },
     phoneIdentified(state, { payload }: PayloadAction<string>) {
@@ -62,6 +69,7 @@ export const deviceSlice = createSlice({
     },
     dataDeleted(state, _: PayloadAction<{ installId: string | null }>) {
       state.installId = null;
+      state.registered = false;
       state.registration = null;
     },
   },
@@ -69,7 +77,8 @@ export const deviceSlice = createSlice({
 
 export const {
   installIdTaken,
-  registered,
+  registrationSent,
+  registrationAccepted,
   startedAfresh,
   phoneIdentified,
   permissionRead,
@@ -81,6 +90,6 @@ export const selectDevice = (state: RootState): DeviceState => state.rider.devic
 export const selectPermission = (state: RootState): Permission => state.rider.device.permission;
 
 export function selectRegisteredInstallId(state: RootState): string | null {
-  const { installId, registration } = state.rider.device;
-  return registration && installId;
+  const { installId, registered } = state.rider.device;
+  return registered ? installId : null;
 }

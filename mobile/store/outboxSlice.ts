@@ -1,7 +1,7 @@
 import type { WatchPatch } from '@noriba/contract';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '@/services/store';
-import { dataDeleted, startedAfresh } from './deviceSlice';
+import { dataDeleted, installIdTaken, startedAfresh } from './deviceSlice';
 import { subscriptionsSaved } from './subscriptionsSlice';
 import { watchDeleted, watchEdited, watchSaved } from './watchesSlice';
 
@@ -19,9 +19,11 @@ interface OutboxState {
   /** Oldest first, and at most one for a subject. */
   writes: QueuedWrite[];
   nextSerial: number;
+  /** Counts the changes that call for sending now. A fresh start is none, or a lasting 401 would never rest. */
+  changeCount: number;
 }
 
-const initialState: OutboxState = { writes: [], nextSerial: 1 };
+const initialState: OutboxState = { writes: [], nextSerial: 1, changeCount: 0 };
 
 const SAVE_SUBSCRIPTIONS: Write = { kind: 'saveSubscriptions', subject: 'subscriptions' };
 
@@ -49,6 +51,8 @@ export const outboxSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
+      // Quiet hours may have been chosen before there was a device to hold them.
+      .addCase(installIdTaken, (state) => enqueue(state, SAVE_SUBSCRIPTIONS))
       .addCase(subscriptionsSaved, (state) => enqueue(state, SAVE_SUBSCRIPTIONS))
       .addCase(watchSaved, (state, { payload }) => enqueue(state, { kind: 'saveWatch', subject: payload.id }))
       .addCase(watchEdited, (state, { payload: { id, patch } }) =>
@@ -65,14 +69,19 @@ export const outboxSlice = createSlice({
       .addCase(dataDeleted, (state, { payload }) => {
         state.writes = state.writes.filter(({ kind }) => kind === 'deleteDevice');
         if (payload.installId) enqueue(state, { kind: 'deleteDevice', subject: payload.installId });
-      });
+      })
+      .addMatcher(
+        isAnyOf(subscriptionsSaved, watchSaved, watchEdited, watchDeleted, dataDeleted),
+        (state) => {
+          state.changeCount++;
+        },
+      );
   },
 });
 
 export const { writeSettled } = outboxSlice.actions;
 
 export const selectOutbox = (state: RootState): QueuedWrite[] => state.rider.outbox.writes;
-/** Rises with every write that is queued. */
-export const selectOutboxSerial = (state: RootState): number => state.rider.outbox.nextSerial;
+export const selectChangeCount = (state: RootState): number => state.rider.outbox.changeCount;
 export const selectSubscriptionsUnsynced = (state: RootState): boolean =>
   selectOutbox(state).some(({ kind }) => kind === 'saveSubscriptions');

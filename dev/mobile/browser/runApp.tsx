@@ -5,7 +5,7 @@ import type { CSSProperties } from 'react';
 import { createPortal } from 'react-dom';
 import { App } from '@/app/App';
 import { createHttp } from '@/services/http';
-import { LiveSocket } from '@/services/LiveSocket';
+import { LiveSocket } from '@/services/connection/LiveSocket';
 import { systemLanguage } from '@/services/phone/systemLanguage';
 import type { Services } from '@/services/types';
 import { DrawnTray } from '../standIns/DrawnTray';

@@ -1,5 +1,5 @@
 import { createHttp } from '../http';
-import { LiveSocket } from '../LiveSocket';
+import { LiveSocket } from '../connection/LiveSocket';
 import type { Services } from '../types';
 import { BackendPushChannel } from './BackendPushChannel';
 import { systemDevice } from './systemDevice';

@@ -13,10 +13,11 @@ export type Exchange = AppThunk<Promise<boolean>>;
 
 /** Sends what is queued, then makes the reads. One runs at a time, so no reply can undo a later one. */
 function exchange(reads: Read[]): Exchange {
-  return (dispatch, getState, { inTurn }) => {
+  return (dispatch, getState, { inTurn, storage }) => {
     async function attempt(mayStartAfresh: boolean): Promise<boolean> {
       try {
         await dispatch(identifyPhone());
+        await storage.flush();
         await dispatch(drainOutbox());
         for (const read of reads) {
           const installId = selectRegisteredInstallId(getState());

@@ -3,7 +3,8 @@ import { shallowEqual } from 'react-redux';
 import {
   installIdTaken,
   phoneIdentified,
-  registered,
+  registrationAccepted,
+  registrationSent,
   selectDevice,
   startedAfresh,
 } from '@/store/deviceSlice';
@@ -56,13 +57,14 @@ export function identifyPhone(): AppThunk<Promise<void>> {
 export function register(installId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { push, storage }) => {
     const wanted = { pushChannelId: await push.getChannelId(), language: selectLanguage(getState()) };
-    const { registration } = selectDevice(getState());
+    const { registered, registration } = selectDevice(getState());
     if (shallowEqual(registration, wanted)) return;
 
     // Registering would bring a forgotten device back empty, and nothing would tell. This call gets the 401.
-    if (registration) await dispatch(request({ url: '/watches', installId }));
+    if (registered) await dispatch(request({ url: '/watches', installId }));
+    dispatch(registrationSent());
     await storage.flush();
     await dispatch(request({ method: 'POST', url: '/devices', data: { installId, ...wanted } }));
-    if (selectDevice(getState()).installId === installId) dispatch(registered(wanted));
+    if (selectDevice(getState()).installId === installId) dispatch(registrationAccepted(wanted));
   };
 }

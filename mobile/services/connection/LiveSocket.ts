@@ -1,8 +1,8 @@
 import type { LiveHello, LiveMessage } from '@noriba/contract';
 import { createBackoff } from './backoff';
-import { TIMEOUT_MS } from './http';
-import { createListeners } from './listeners';
-import type { LiveFeed, Unsubscribe } from './types';
+import { TIMEOUT_MS } from '../http';
+import { createListeners } from '../listeners';
+import type { LiveFeed, Unsubscribe } from '../types';
 
 export class LiveSocket implements LiveFeed {
   private readonly url: string;

@@ -1,10 +1,10 @@
 import type { LiveMessage, ServiceStatus } from '@noriba/contract';
 import { statusesChanged } from '@/store/keptAnswers';
 import { watchAmended } from '@/store/watchesSlice';
-import { api } from './endpoints';
-import { serverNow } from './serverClock';
-import type { AppThunk } from './store';
-import { catchUp, refreshWatches, type Exchange } from './sync/exchange';
+import { api } from '../endpoints';
+import { serverNow } from '../serverClock';
+import type { AppThunk } from '../store';
+import { catchUp, refreshWatches, type Exchange } from '../sync/exchange';
 
 function applyStatuses(statuses: ServiceStatus[]): AppThunk {
   return (dispatch, getState) => {

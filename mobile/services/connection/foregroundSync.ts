@@ -1,20 +1,20 @@
-import { SECOND_MS, type LiveHello } from '@noriba/contract';
+import { SECOND_MS, type LiveHello, type LiveMessage } from '@noriba/contract';
 import { selectRegisteredInstallId } from '@/store/deviceSlice';
 import { selectLanguage } from '@/store/preferencesSlice';
 import { phoneLanguageRead, selectOnline } from '@/store/sessionSlice';
-import { reviewPermission } from './actions/permission';
-import { createBackoff } from './backoff';
+import { reviewPermission } from '../actions/permission';
 import { followConnectivity } from './connectivity';
-import { ALL_TAGS, api } from './endpoints';
-import { stopAll, type Listeners } from './listeners';
+import { ALL_TAGS, api } from '../endpoints';
+import { stopAll, type Listeners } from '../listeners';
 import { applyLiveMessage } from './liveUpdates';
-import { observe } from './observe';
-import type { AppStore, RootState } from './store';
-import { refreshCatalog } from './sync/catalog';
-import { catchUp, refreshWatches, type Exchange } from './sync/exchange';
-import { alignReminders } from './sync/reminders';
-import { ageWatches } from './sync/watches';
-import type { Services, Unsubscribe } from './types';
+import { observe } from '../observe';
+import { createRetries } from './retries';
+import type { AppStore, RootState } from '../store';
+import { refreshCatalog } from '../sync/catalog';
+import { refreshWatches } from '../sync/exchange';
+import { alignReminders } from '../sync/reminders';
+import { ageWatches } from '../sync/watches';
+import type { Services, Unsubscribe } from '../types';
 
 const AGE_WATCHES_EVERY_MS = 30 * SECOND_MS;
 /** One call that keeps failing beside others that work must not set off refresh after refresh. */
@@ -27,47 +27,51 @@ function selectHello(state: RootState): LiveHello {
 /**
  * Keeps the app level with the server for as long as it is on the screen: the live socket, a catch-up after
  * every gap, and retries.
+ *
+ * @param failures Tells of an exchange that failed elsewhere.
  */
 export function startForegroundSync(
   store: AppStore,
   services: Services,
-  unsent: Listeners<void>,
+  failures: Listeners<void>,
 ): Unsubscribe {
   const { dispatch, getState } = store;
   const { live, device, apiUrl } = services;
-  const backoff = createBackoff();
-  let running = true;
+  const retries = createRetries(dispatch);
   let recovery: ReturnType<typeof setTimeout> | undefined;
   let recoveredAt = -Infinity;
-
-  function retryLater(): void {
-    if (running) backoff.retry(() => void catchUpFully());
-  }
-
-  async function run(exchange: Exchange | null): Promise<void> {
-    if (exchange && !(await dispatch(exchange))) retryLater();
-  }
-
-  async function catchUpFully(): Promise<void> {
-    if (await dispatch(catchUp())) backoff.reset();
-    else retryLater();
-  }
+  // A socket can outlive an outage, and be dead without knowing it.
+  let socketInDoubt = true;
 
   function openLive(): void {
+    socketInDoubt = false;
     live.open(selectHello(getState()));
   }
 
   function connect(): void {
-    openLive();
-    void catchUpFully();
+    if (socketInDoubt) openLive();
+    void retries.catchUpNow();
     void dispatch(refreshCatalog());
   }
 
   function recover(): void {
     recoveredAt = performance.now();
-    // A socket can outlive an outage and be dead without knowing it, so this opens a new one.
     connect();
     dispatch(api.util.invalidateTags([...ALL_TAGS]));
+  }
+
+  function followOnline(online: boolean): void {
+    clearTimeout(recovery);
+    const waitMs = Math.max(0, recoveredAt + RECOVER_AT_MOST_EVERY_MS - performance.now());
+    if (!online) socketInDoubt = true;
+    else if (waitMs > 0) recovery = setTimeout(recover, waitMs);
+    else recover();
+  }
+
+  function hear(message: LiveMessage): void {
+    socketInDoubt = false;
+    const exchange = dispatch(applyLiveMessage(message));
+    if (exchange) void retries.attempt(exchange);
   }
 
   dispatch(phoneLanguageRead(device.getLanguage()));
@@ -76,22 +80,17 @@ export function startForegroundSync(
   connect();
   const ageing = setInterval(() => {
     // The train may be later than the phone knows.
-    if (dispatch(ageWatches())) void run(refreshWatches());
+    if (dispatch(ageWatches())) void retries.attempt(refreshWatches());
   }, AGE_WATCHES_EVERY_MS);
 
   return stopAll(
-    unsent.add(retryLater),
-    live.onMessage((message) => void run(dispatch(applyLiveMessage(message)))),
+    failures.add(retries.retryLater),
+    live.onMessage(hear),
     observe(store, selectHello, openLive),
-    observe(store, selectOnline, (online) => {
-      clearTimeout(recovery);
-      const waitMs = Math.max(0, recoveredAt + RECOVER_AT_MOST_EVERY_MS - performance.now());
-      if (online) recovery = setTimeout(recover, waitMs);
-    }),
+    observe(store, selectOnline, followOnline),
     followConnectivity(store, apiUrl, (connected) => (connected ? openLive() : live.close())),
+    retries.stop,
     () => {
-      running = false;
-      backoff.reset();
       clearTimeout(recovery);
       clearInterval(ageing);
       live.close();

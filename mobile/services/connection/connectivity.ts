@@ -1,10 +1,10 @@
 import { SECOND_MS } from '@noriba/contract';
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { onlineChanged, selectOnline } from '@/store/sessionSlice';
-import { stopAll } from './listeners';
-import { observe } from './observe';
-import type { AppStore } from './store';
-import type { Unsubscribe } from './types';
+import { stopAll } from '../listeners';
+import { observe } from '../observe';
+import type { AppStore } from '../store';
+import type { Unsubscribe } from '../types';
 
 /**
  * Keeps `online` true to the phone's network. While all is well the app's own calls prove that the server is
@@ -32,8 +32,11 @@ export function followConnectivity(
     addEventListener(({ type, isConnected, isInternetReachable }) => {
       const earlier = network;
       network = isConnected === false ? null : type;
-      if (network !== earlier && (earlier !== undefined || network === null)) onNetwork(network !== null);
-      if (network === null || isInternetReachable) store.dispatch(onlineChanged(network !== null));
+      const connected = network !== null;
+      const changed = network !== earlier && (earlier !== undefined || !connected);
+      if (changed) onNetwork(connected);
+      // A new network is tried at once, without waiting for a probe.
+      if (changed || isInternetReachable) store.dispatch(onlineChanged(connected));
     }),
     // NetInfo asks `reachabilityShouldRun` again only on a refresh.
     observe(store, selectOnline, () => void refresh()),
