@@ -16,7 +16,16 @@ function report({ facts }: Launched): void {
   console.log(['', 'Noriba is running. Ctrl-C stops it.', '', ...rows, ''].join('\n'));
 }
 
-/** Resolves with the exit code once the developer, or Metro's own end, calls it a day. */
+/** npm passes a signal on to its shell alone, and some shells then die without passing it further. */
+function stopWithNpm(): void {
+  if (process.env.npm_lifecycle_event !== 'dev') return;
+  const shell = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== shell) process.kill(process.pid, 'SIGTERM');
+  }, SECOND_MS / 10);
+}
+
+/** Resolves with the exit code on a signal, or when Metro ends by itself. */
 function untilStopped({ metro }: Launched): Promise<number> {
   return new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve(0));
@@ -30,6 +39,7 @@ async function run(): Promise<number> {
     console.log(USAGE);
     return 0;
   }
+  stopWithNpm();
   const launched = await launch(flags);
   const stopped = untilStopped(launched);
   report(launched);

@@ -12,7 +12,7 @@ import { createGateway } from './gateway';
 import { createOperatorClient } from './operatorClient';
 import { createRailway } from './railway/railway';
 import { scenarioFor } from './railway/scenario';
-import { postSeats } from './railway/seats';
+import { createSeatSystem } from './railway/seats';
 import { withLocalLinks } from './sites/localLinks';
 import { createStandInHost } from './standInHost';
 
@@ -62,7 +62,7 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
     upkeep = upkeep.then(work).catch((err) => log.error({ err }, 'The simulated railway fell behind'));
   }
   const runChores = async (): Promise<void> => (await futureServer).runChores();
-  const refreshSeats = (): Promise<void> => postSeats(network, operator, clock.now());
+  const refreshSeats = createSeatSystem(network, clock, operator);
   const settle = (): Promise<void> => upkeep.then(runChores);
 
   const controls = { network, clock, operator, railway: replay ? null : railway, feeds, gateway, settle };

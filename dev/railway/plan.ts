@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@noriba/contract';
-import type { Instant, Network } from '@noriba/server/network';
+import type { Gap, Instant, Network } from '@noriba/server/network';
 import { between, chance } from './chance';
 import type { Blockage, Conditions } from './conditions';
 import { stepsOfHop } from './track';
@@ -25,27 +25,19 @@ function everydayLateness(working: Working): number {
   return chance('late', key) < SHARE_OF_LATE_TRAINS ? between(1, 3, 'minutes', key) * MINUTE_MS : 0;
 }
 
-function slowZoneLateness(network: Network, working: Working, hop: number, conditions: Conditions): number {
-  const { crossings } = working.run.pattern.hops[hop];
-  let worst = 0;
-  for (const { gaps, since, minutes } of conditions.slowZones) {
-    if (!crossings.some(({ gap }) => gaps.has(gap))) continue;
-    const lateness = between(...minutes, 'slow', workingKey(working)) * MINUTE_MS;
-    if (arrivalOf(network, working, hop + 1) >= since) worst = Math.max(worst, lateness);
-  }
-  return worst;
+function runsOver({ run }: Working, hop: number, gaps: ReadonlySet<Gap>): boolean {
+  return run.pattern.hops[hop].crossings.some(({ gap }) => gaps.has(gap));
 }
 
 /** The first blockage that a train meets on a hop, if it leaves at `departure` and takes `runningMs`. */
 function blockageAhead(
-  { run }: Working,
+  working: Working,
   hop: number,
   { departure, runningMs }: { departure: Instant; runningMs: number },
   blockages: readonly Blockage[],
 ): { blockage: Blockage; share: number; reachedAt: Instant } | null {
-  const { crossings } = run.pattern.hops[hop];
-  if (!blockages.some(({ gaps }) => crossings.some(({ gap }) => gaps.has(gap)))) return null;
-  for (const { crossing, startShare } of stepsOfHop(run.pattern, hop)) {
+  if (!blockages.some(({ gaps }) => runsOver(working, hop, gaps))) return null;
+  for (const { crossing, startShare } of stepsOfHop(working.run.pattern, hop)) {
     const reachedAt = departure + Math.round((startShare * runningMs) / SECOND_MS) * SECOND_MS;
     const blockage = blockages.find(
       ({ gaps, since, until }) =>
@@ -70,8 +62,16 @@ export function planWorking(network: Network, working: Working, conditions: Cond
     return timetableTime + lateness;
   }
 
-  function runOn(hop: number, planned: PlannedCall): void {
-    lateness = Math.max(lateness, slowZoneLateness(network, working, hop, conditions));
+  function obeySlowZones(hop: number, planned: PlannedCall): void {
+    for (const { gaps, since, minutes } of conditions.slowZones) {
+      if (!runsOver(working, hop, gaps) || arrivalOf(network, working, hop + 1) < since) continue;
+      const lost = Math.max(0, between(...minutes, 'slow', workingKey(working)) * MINUTE_MS - lateness);
+      lateness += lost;
+      if (planned.departure >= since) planned.departure += lost;
+    }
+  }
+
+  function obeyBlockages(hop: number, planned: PlannedCall): void {
     const { departure } = planned;
     const runningMs = actual(arrivalOf(network, working, hop + 1)) - departure;
     const ahead = blockageAhead(working, hop, { departure, runningMs }, conditions.blockages);
@@ -96,7 +96,10 @@ export function planWorking(network: Network, working: Working, conditions: Cond
       departure: actual(departureOf(network, working, call)),
       leaves: call < lastCall(working.run) && !cancelled[call],
     };
-    if (planned.leaves) runOn(call, planned);
+    if (planned.leaves) {
+      obeySlowZones(call, planned);
+      obeyBlockages(call, planned);
+    }
     return planned;
   });
 }

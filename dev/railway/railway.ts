@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@noriba/contract';
+import { HOUR_MS, MINUTE_MS } from '@noriba/contract';
 import type { Clock } from '@noriba/server';
 import { dayOfDate, type Network } from '@noriba/server/network';
 import { findRun } from '@noriba/server/operations';
@@ -21,7 +21,9 @@ export interface Railway {
   delayOf(working: Working): number;
 }
 
-const LONGEST_DELAY_MS = 3 * HOUR_MS;
+/** No train is later than this unless a blockage has caught it. */
+const LONGEST_DELAY_MS = 15 * MINUTE_MS;
+const LONGEST_HOLD_MS = 3 * HOUR_MS;
 const FORECAST_MS = HOUR_MS;
 
 export function createRailway(parts: {
@@ -47,8 +49,9 @@ export function createRailway(parts: {
     describe: (working: Working, plan: PlannedCall[], conditions: Conditions) => Entity[],
   ): Promise<Uint8Array> {
     const conditions = await readConditions();
-    const { now } = conditions;
-    const workings = workingsBetween(network, now - LONGEST_DELAY_MS, now + FORECAST_MS)
+    const { now, blockages } = conditions;
+    const heldSince = Math.max(now - LONGEST_HOLD_MS, Math.min(now, ...blockages.map(({ since }) => since)));
+    const workings = workingsBetween(network, heldSince - LONGEST_DELAY_MS, now + FORECAST_MS)
       .filter((working) => !setbacks.has(workingKey(working)))
       .concat([...setbacks.values()]);
     const entities = workings.flatMap((working) =>
@@ -70,13 +73,13 @@ export function createRailway(parts: {
       alerts: () => encodeEntities([...alerts.values()], clock.now()),
       tripUpdates: () =>
         feedOf((working, plan, { now }) =>
-          plan[plan.length - 1].arrival >= now || whereabouts(network, working, plan, now)
+          plan[plan.length - 1].arrival >= now || whereabouts(working, plan, now)
             ? tripUpdateEntities(network, working, plan)
             : [],
         ),
       vehiclePositions: () =>
         feedOf((working, plan, { now, orders }) => {
-          const place = whereabouts(network, working, plan, now);
+          const place = whereabouts(working, plan, now);
           if (!place) return [];
           const assigned = network.formationById.get(orders.get(workingKey(working))?.formationId ?? '');
           return [vehicleEntity(working, place, assigned ?? working.run.formation, now)];

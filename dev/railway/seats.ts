@@ -1,5 +1,6 @@
 import { searchWindow, type RunPatch, type RunReport, type SeatState } from '@noriba/contract';
-import { dateOfDay, dayOfDate, type Day, type Instant, type Network, type Run } from '@noriba/server/network';
+import type { Clock } from '@noriba/server';
+import { dateOfDay, dayOfDate, type Day, type Network, type Run } from '@noriba/server/network';
 import type { OperatorClient } from '../operatorClient';
 import { between, chance } from './chance';
 import { lastCall, reportsByWorking, workingKey, type Working } from './workings';
@@ -45,27 +46,17 @@ function formationOf(working: Working, sameClass: readonly Run[]): string | unde
   return (lender.formation ?? working.run.formation)?.id;
 }
 
-/** Says again what the server holds for one hop, which shows that the seat system is alive. */
-function heartbeat({ run }: Working, { trainNo, date, seats }: RunReport): RunPatch {
-  const hop = seats.findIndex(Boolean);
-  const [fromStationId, toStationId] = [hop, hop + 1].map((call) => run.stops[call].station.id);
-  return { trainNo, date, fromStationId, toStationId, seatState: seats[hop] ?? undefined };
-}
-
-/**
- * Does what the operator's seat system does each minute. It fills in only what the server lacks,
- * so whatever was set by hand stays.
- */
-export async function postSeats(network: Network, operator: OperatorClient, now: Instant): Promise<void> {
-  const workings = bookableWorkings(network, network.calendar.dayAt(now));
-  const last = workings.at(-1);
-  if (!last) return;
-  const reports = reportsByWorking(await operator.runs(workings[0].day, last.day));
+/** Fills in only what the server lacks, so whatever was set by hand stays. */
+function missingFacts(
+  network: Network,
+  workings: readonly Working[],
+  posted: readonly RunReport[],
+): RunPatch[] {
+  const reports = reportsByWorking(posted);
   const [standard, premium] = [false, true].map((isPremium) =>
     network.runs.filter(({ express }) => express?.premium === isPremium && !express.special),
   );
-
-  const patches = workings.flatMap((working): RunPatch[] => {
+  return workings.flatMap((working) => {
     const report = reports.get(workingKey(working));
     const facts = report?.seats.some(Boolean) ? [] : seatsOf(network, working);
     const formationId =
@@ -73,7 +64,34 @@ export async function postSeats(network: Network, operator: OperatorClient, now:
     if (formationId) facts[0] = { ...facts[0], formationId };
     return facts.map((fact) => ({ trainNo: working.run.key, date: dateOfDay(working.day), ...fact }));
   });
-  const lastReport = reports.get(workingKey(last));
-  if (lastReport?.seats.some(Boolean)) patches.push(heartbeat(last, lastReport));
-  await operator.patchRuns(patches);
+}
+
+/** Says again what the server holds for one hop, which shows that the seat system is alive. */
+function heartbeat(working: Working, posted: readonly RunReport[]): RunPatch[] {
+  const report = reportsByWorking(posted).get(workingKey(working));
+  const seatState = report?.seats.find(Boolean);
+  if (!report || !seatState) return [];
+  const hop = report.seats.indexOf(seatState);
+  const [fromStationId, toStationId] = [hop, hop + 1].map((call) => working.run.stops[call].station.id);
+  return [{ trainNo: report.trainNo, date: report.date, fromStationId, toStationId, seatState }];
+}
+
+/** The operator's seat system. Each call posts the whole window if the date is new, else a sign of life. */
+export function createSeatSystem(
+  network: Network,
+  clock: Clock,
+  operator: OperatorClient,
+): () => Promise<void> {
+  let postedOn: Day | undefined;
+
+  return async () => {
+    const today = network.calendar.dayAt(clock.now());
+    const window = bookableWorkings(network, today);
+    const last = window.at(-1);
+    if (!last) return;
+    const workings = today === postedOn ? [last] : window;
+    const posted = await operator.runs(workings[0].day, last.day);
+    await operator.patchRuns([...missingFacts(network, workings, posted), ...heartbeat(last, posted)]);
+    postedOn = today;
+  };
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@noriba/contract';
-import type { Instant, Network } from '@noriba/server/network';
+import type { Instant } from '@noriba/server/network';
 import { isServed, type PlannedCall } from './plan';
-import { departureOf, type Working } from './workings';
+import type { Working } from './workings';
 
 /** At a call, or `share` of the way to it from the call before. */
 export interface Whereabouts {
@@ -23,7 +23,6 @@ function shareOfHop({ departure, halt }: PlannedCall, arrival: Instant, now: Ins
 
 /** Null while the train is not in service. */
 export function whereabouts(
-  network: Network,
   working: Working,
   plan: readonly PlannedCall[],
   now: Instant,
@@ -33,10 +32,9 @@ export function whereabouts(
       isServed(plan, index) && now <= (leaves ? departure : arrival + LAYOVER_MS),
   );
   if (call < 0) return null;
-  if (call === 0 || !plan[call - 1].leaves) {
-    return now >= departureOf(network, working, call) - LAYOVER_MS ? { call, share: null } : null;
-  }
   const { arrival, departure } = plan[call];
+  if (call === 0 || !plan[call - 1].leaves)
+    return now >= departure - LAYOVER_MS ? { call, share: null } : null;
   const stops = working.run.pattern.access[call] !== 0;
   const standsFrom = stops ? Math.min(arrival, departure - LEAST_DWELL_MS) : arrival;
   return { call, share: now >= standsFrom ? null : shareOfHop(plan[call - 1], arrival, now) };
