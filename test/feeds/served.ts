@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { catalogSchema } from '@noriba/contract/schemas';
-import { instantOf, type Network } from '@noriba/server/network';
+import type { Network } from '@noriba/server/network';
 import type { FeedKind } from '@noriba/server/realtime';
 import { sample, shuffledSubarray } from 'fast-check';
 import type { ZodType } from 'zod';
+import { rushHour } from '../../bench/support/timetableDay';
 import { loadReplay } from '../../dev/feeds/replay';
 import { startFeedHost } from '../support/realtime';
 import { startTestServer } from '../support/server';
-
-const MORNING_SECONDS = 8 * 3600 + 10 * 60;
 
 /** The same few items at every run. */
 export function sampleOf<T>(items: readonly T[], size: number): T[] {
@@ -18,21 +17,6 @@ export function sampleOf<T>(items: readonly T[], size: number): T[] {
     numRuns: 1,
     unbiased: true,
   })[0];
-}
-
-/** The morning of the busiest date in the timetable's first year. */
-export function busyMorning({ calendar, runs }: Network): number {
-  const runsByService = new Array<number>(calendar.serviceCount).fill(0);
-  for (const { service } of runs) runsByService[service]++;
-  let busiest = { day: calendar.firstDay, runs: 0 };
-  for (let day = calendar.firstDay; day <= Math.min(calendar.lastDay, calendar.firstDay + 365); day++) {
-    const count = runsByService.reduce(
-      (sum, each, service) => sum + (calendar.runsOn(service, day) ? each : 0),
-      0,
-    );
-    if (count > busiest.runs) busiest = { day, runs: count };
-  }
-  return instantOf(calendar, busiest.day, MORNING_SECONDS);
 }
 
 /** The real server on a network. With a replay, it has polled those feeds, and its clock stands at their time. */
@@ -49,7 +33,7 @@ export async function serveNetwork(network: Network, replayDir: string | null) {
   }
 
   async function start() {
-    const api = await startTestServer({ network, feeds, at: replay?.at ?? busyMorning(network) });
+    const api = await startTestServer({ network, feeds, at: replay?.at ?? rushHour(network) });
     // Subscribed before the first feed arrives, as a rider would be.
     const rider = await api.registerDevice();
     await rider.subscribe(network.ownLines.map(({ id }) => id));

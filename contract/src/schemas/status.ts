@@ -72,13 +72,18 @@ export const advisorySchema = z.object({
 export type Advisory = z.infer<typeof advisorySchema>;
 
 const causeText = textSchema(500);
+/** Some systems write year 1 or 9999 for a time that they don't have. */
+const realInstant = instantSchema.refine(
+  (instant) => /^2\d{3}-/.test(instant),
+  'must lie in the years 2000 to 2999',
+);
 
 export const incidentInputSchema = z.object({
   sections: z.array(sectionSchema).min(1).max(1000),
   cause: z.union([causeText, z.object({ en: causeText, ja: causeText })]),
-  occurredAt: instantSchema.optional(),
+  occurredAt: realInstant.optional(),
   altLines: z.array(idSchema).max(100).optional(),
-  resumeEstimate: instantSchema.nullish(),
+  resumeEstimate: realInstant.nullish(),
 });
 export type IncidentInput = z.infer<typeof incidentInputSchema>;
 

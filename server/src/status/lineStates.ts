@@ -31,12 +31,13 @@ export function suspensionsOf(network: Network, disruptions: Disruptions): Suspe
   return [...disruptions.values()]
     .flat()
     .map((disruption) => {
-      const { id, occurredAt, facts } = disruption.incident;
+      const { id, occurredAt, updatedAt, facts } = disruption.incident;
       return {
         incidentId: id,
         line: disruption.line,
         gaps: closedGaps(disruption),
-        since: occurredAt,
+        // An open incident is in force, even if it was posted with a time that is still to come.
+        since: Math.min(occurredAt, updatedAt),
         resumeEstimate: facts.resumeEstimate,
         altLines: facts.altLines.flatMap((lineId) => network.lineById.get(lineId) ?? []),
       };

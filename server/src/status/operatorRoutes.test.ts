@@ -141,6 +141,7 @@ test('a wrong incident is refused with its cause, and changes nothing', async ()
   const mistakes: [object, number, RegExp][] = [
     [{ sections: [] }, 400, /sections/],
     [{ resumeEstimate: '09:00' }, 400, /resumeEstimate/],
+    [{ occurredAt: '0001-01-01T00:00:00Z' }, 400, /occurredAt/],
     [section({ lineId: 'nowhere' }), 404, /nowhere/],
     [section({ toStationId: 'nowhere' }), 404, /nowhere/],
     [{ altLines: ['nowhere'] }, 404, /nowhere/],
