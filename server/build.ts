@@ -1,5 +1,8 @@
+import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
+
+/** The contract is TypeScript source, so it is bundled. Other packages are loaded from node_modules. */
+const BUNDLED = ['@noriba/contract', '@noriba/contract/schemas'];
 
 await build({
   absWorkingDir: import.meta.dirname,
@@ -10,7 +13,7 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  // The contract is TypeScript source, so it is bundled. Other packages are loaded from node_modules.
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@noriba/')),
+  packages: 'external',
+  alias: Object.fromEntries(BUNDLED.map((name) => [name, fileURLToPath(import.meta.resolve(name))])),
   logLevel: 'info',
 });
