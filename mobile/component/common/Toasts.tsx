@@ -13,6 +13,7 @@ const config: ToastConfig = {
     isVisible && (
       <View
         role="status"
+        testID="toast"
         className="mx-gutter max-w-[92%] flex-row items-center gap-2.5 rounded-card border border-panel-muted bg-ink px-4 py-3"
       >
         <Icon name={props.icon} size={18} tone="brand" />

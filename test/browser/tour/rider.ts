@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import type { Language } from '@noriba/contract';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { en } from '../../../mobile/i18n/translations/en';
 import type { TestStack } from '../support';
 
@@ -21,6 +21,15 @@ export function riderOf(page: Page, { network }: TestStack, language: Language) 
   const station = (id: string) => network.stationById.get(id)!.names[language];
   const tap = (label: string) => control('button', label).click();
 
+  async function findStation(id: string) {
+    await page.getByRole('searchbox').fill(station(id));
+    await page
+      .getByRole('button', { name: startingWith(station(id)) })
+      .and(page.getByTestId('station-match'))
+      .first()
+      .click();
+  }
+
   return {
     words,
     control,
@@ -29,9 +38,19 @@ export function riderOf(page: Page, { network }: TestStack, language: Language) 
     line: (id: string) => network.lineById.get(id)!.names[language],
     tab: (name: keyof typeof words.common.tab) => control('tab', words.common.tab[name]).click(),
     back: () => tap(words.common.back),
-    async findStation(id: string) {
-      await page.getByRole('searchbox').fill(station(id));
-      await tap(station(id));
+    type: (id: string) => network.serviceTypes.find((type) => type.id === id)!.names[language],
+    train: (trainNo: string) => network.runsByKey.get(trainNo)![0].express!.names[language],
+    findStation,
+    async chooseEnds(from: string, to: string) {
+      await tap(words.common.picker.from);
+      await findStation(from);
+      await tap(words.common.picker.to);
+      await findStation(to);
+    },
+    /** Resolves once the screen has what it was loading. */
+    async settled() {
+      await page.getByRole('heading').first().waitFor();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
     },
   };
 }

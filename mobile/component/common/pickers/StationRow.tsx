@@ -30,6 +30,7 @@ export const StationRow = memo(function StationRow({ station, onPick }: StationR
   );
   return (
     <Touchable
+      testID="station-match"
       aria-label={spoken(label, hint)}
       onPress={() => onPick(station.id)}
       className="min-h-[58px] flex-row items-center gap-3 border-b border-border py-2"
