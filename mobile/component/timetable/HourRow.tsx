@@ -31,7 +31,7 @@ export const HourRow = memo(function HourRow({
 
   return (
     <View
-      className={`flex-row items-start gap-2 py-1.5 pl-gutter pr-2 ${nextColumn === null ? restingGround : 'bg-wash'}`}
+      className={`flex-row items-start gap-2 py-1 pl-gutter pr-2 ${nextColumn === null ? restingGround : 'bg-wash'}`}
     >
       <View aria-hidden className="pt-1">
         <CountBadge large value={clockHour} ground={nextColumn === null ? 'ink' : 'brand'} />
@@ -52,7 +52,7 @@ export const HourRow = memo(function HourRow({
                 t('timetable.destination', { place: names.stationName(destinationId) }),
                 column === nextColumn && t('timetable.next'),
               )}
-              className={`min-h-touch min-w-[16.6%] items-center rounded-xl border-2 px-0.5 py-0.5 ${column === nextColumn ? 'border-ink bg-white' : 'border-transparent bg-transparent'}`}
+              className={`min-h-touch min-w-[16.6%] items-center rounded-xl border-2 px-0.5 pb-0.5 pt-2 ${column === nextColumn ? 'border-ink bg-white' : 'border-transparent bg-transparent'}`}
             >
               <Text size="lead" weight="bold" tabular style={{ color }}>
                 {minutes}

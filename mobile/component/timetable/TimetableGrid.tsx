@@ -46,7 +46,7 @@ export function TimetableGrid({
               {[...marks].map(([destinationId, mark]) => (
                 <Text key={destinationId} size="caption" tone="muted">
                   <Text size="caption" weight="bold">
-                    {mark || t('timetable.unmarked')}
+                    {mark || t(marks.size > 1 ? 'timetable.unmarked' : 'timetable.all')}
                   </Text>{' '}
                   {t('timetable.destination', { place: names.stationName(destinationId) })}
                 </Text>

@@ -3,6 +3,7 @@ export const timetable = {
   direction: 'Direction',
   weekday: 'Weekday',
   holiday: 'Holiday',
+  all: 'All',
   unmarked: 'No mark',
   destination: 'to {{place}}',
   next: 'next departure',

@@ -5,6 +5,7 @@ export const timetable: typeof english = {
   direction: '方面',
   weekday: '平日',
   holiday: '土休日',
+  all: '全便',
   unmarked: '無印',
   destination: '{{place}}行き',
   next: '次の発車',
