@@ -21,7 +21,7 @@ export const LINKS: { id: string; kind: LinkKind; name: Localized; description: 
     kind: 'reservation',
     name: { en: 'Online reservation', ja: '特急券のインターネット予約' },
     description: {
-      en: 'Buy, change or refund limited-express tickets',
+      en: 'Buy or change express tickets',
       ja: '特急券の購入・変更・払いもどし',
     },
     url: `${TICKETS}/reserve`,
@@ -30,7 +30,7 @@ export const LINKS: { id: string; kind: LinkKind; name: Localized; description: 
     id: 'fares',
     kind: 'fares',
     name: { en: 'Fares and passes', ja: '運賃・定期券' },
-    description: { en: 'Tickets, commuter passes and day passes', ja: 'きっぷ、定期券、おトクな一日乗車券' },
+    description: { en: 'Tickets, commuter and day passes', ja: 'きっぷ、定期券、おトクな一日乗車券' },
     url: `${SITE}/fares`,
   },
   {
@@ -38,7 +38,7 @@ export const LINKS: { id: string; kind: LinkKind; name: Localized; description: 
     kind: 'lostProperty',
     name: { en: 'Lost property', ja: 'お忘れ物' },
     description: {
-      en: 'Ask about something left on a train or at a station',
+      en: 'Left on a train or at a station',
       ja: '車内や駅でのお忘れ物のお問い合わせ',
     },
     url: `${SITE}/lost-property`,
@@ -48,7 +48,7 @@ export const LINKS: { id: string; kind: LinkKind; name: Localized; description: 
     kind: 'accessibility',
     name: { en: 'Accessible travel', ja: 'バリアフリー情報' },
     description: {
-      en: 'Lifts, step-free routes and help with boarding',
+      en: 'Step-free routes and boarding help',
       ja: 'エレベーター、段差のない経路、乗降のお手伝い',
     },
     url: `${SITE}/accessibility`,
@@ -58,7 +58,7 @@ export const LINKS: { id: string; kind: LinkKind; name: Localized; description: 
     kind: 'contact',
     name: { en: 'Contact us', ja: 'お問い合わせ' },
     description: {
-      en: 'The customer centre is open from 8:00 to 21:00',
+      en: 'Customer centre, 8:00 to 21:00',
       ja: 'お客さまセンター（8:00〜21:00）',
     },
     url: `${SITE}/contact`,
