@@ -22,7 +22,6 @@ export function FrequentStar({ train }: { train: ExpressTrain }): ReactElement {
   function toggle(): void {
     const outcome = dispatch(toggleFrequent(search));
     if (outcome === 'full') showToast(t('common.limitReached', { limit: MAX_FREQUENT }));
-    else showToast(t(`express.frequent.${outcome}`), 'done');
   }
 
   return (

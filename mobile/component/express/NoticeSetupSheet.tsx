@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Button } from '@/component/common/Button';
 import { Sheet } from '@/component/common/Sheet';
 import { Text } from '@/component/common/Text';
-import { showToast } from '@/component/common/Toasts';
 import { useOpenLink } from '@/component/common/useOpenLink';
 import { IconLine } from '@/component/watches/IconLine';
 import { NoticeFields } from '@/component/watches/NoticeFields';
@@ -43,7 +42,6 @@ export function NoticeSetupSheet({ train, onSaved, onClose }: NoticeSetupSheetPr
         setFull(outcome === 'full');
         return;
       }
-      showToast(t('express.setup.saved'), 'done');
       onSaved();
     }
     onClose();

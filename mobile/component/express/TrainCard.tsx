@@ -135,21 +135,28 @@ function Times({ departure, arrival, duration, struck }: TimesProps): ReactEleme
       size="figure"
       weight="bold"
       tabular
-      capped
       tone={struck ? 'faint' : 'ink'}
       className={struck ? 'line-through' : 'no-underline'}
     >
       {text}
     </Text>
   );
+  // The rules give way first, and with large text the row wraps.
+  const rule = (
+    <View className="flex-1 items-center">
+      <View className="h-0.5 w-4/5 bg-border" />
+    </View>
+  );
   return (
-    <View className="flex-row items-center gap-2.5">
+    <View className="flex-row flex-wrap items-center justify-end">
       {time(departure)}
-      <View className="h-0.5 flex-1 bg-border" />
-      <Text size="secondary" tone="muted" capped className="shrink text-center">
-        {duration}
-      </Text>
-      <View className="h-0.5 flex-1 bg-border" />
+      <View className="grow flex-row items-center px-1">
+        {rule}
+        <Text size="secondary" tone="muted" className="px-1">
+          {duration}
+        </Text>
+        {rule}
+      </View>
       {time(arrival)}
     </View>
   );

@@ -20,7 +20,6 @@ export const express = {
     searchAgain: 'Search again',
     save: 'Save {{train}} to Frequent',
     remove: 'Remove {{train}} from Frequent',
-    added: 'Saved to Frequent',
     removed: 'Removed from Frequent',
   },
 
@@ -59,8 +58,8 @@ export const express = {
     vending: 'Vending',
     wifi: 'Wi-Fi',
     cafe: 'Café',
-    luggage: 'Luggage space',
-    accessible: 'Wheelchair space',
+    luggage: 'Luggage',
+    accessible: 'Wheelchair',
   },
 
   setup: {
@@ -71,6 +70,5 @@ export const express = {
     skip: 'Continue without notices',
     skipWatched: 'Continue without changes',
     full: 'You can watch up to {{limit}} trains; remove one first.',
-    saved: 'Saved to My express watches',
   },
 };

@@ -2,7 +2,7 @@ export const watches = {
   title: 'My express watches',
   next: 'Next watched train',
   offline: 'Offline · changes are sent when you reconnect',
-  footnote: 'A watch is not a ticket. Expired watches are removed after {{days}} days.',
+  footnote: 'A watch is not a ticket.\nExpired watches are removed after {{days}} days.',
   empty: {
     title: 'No trains watched yet',
     hint: 'Find a limited express and tap Buy, to be reminded before boarding and told if it is cancelled.',

@@ -22,7 +22,6 @@ export const express: typeof english = {
     searchAgain: '再検索',
     save: '{{train}}をよく使う特急に登録',
     remove: '{{train}}をよく使う特急から削除',
-    added: 'よく使う特急に登録しました',
     removed: 'よく使う特急から削除しました',
   },
 
@@ -62,7 +61,7 @@ export const express: typeof english = {
     wifi: 'Wi-Fi',
     cafe: 'カフェ',
     luggage: '荷物置き場',
-    accessible: '車いすスペース',
+    accessible: '車いす席',
   },
 
   setup: {
@@ -73,6 +72,5 @@ export const express: typeof english = {
     skip: '通知を設定せずに進む',
     skipWatched: '設定を変更せずに進む',
     full: '登録できる列車は{{limit}}件までです。先に1件削除してください。',
-    saved: '「登録した特急」に保存しました',
   },
 };

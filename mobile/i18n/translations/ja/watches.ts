@@ -4,7 +4,7 @@ export const watches: typeof english = {
   title: '登録した特急',
   next: '次に乗る特急',
   offline: 'オフライン · 変更は接続後に送信されます',
-  footnote: '登録だけでは特急券は予約されません。終了した列車は{{days}}日後に削除されます。',
+  footnote: '登録だけでは特急券は予約されません。\n終了した列車は{{days}}日後に削除されます。',
   empty: {
     title: '登録した特急はありません',
     hint: '特急を検索して「購入」をタップすると、乗車前や運休時のお知らせを設定できます。',
@@ -24,7 +24,7 @@ export const watches: typeof english = {
 
   cancelNotice: {
     label: '運休になったら知らせる',
-    hint: '運休の取り消しもお知らせします',
+    hint: '運休の取り消しも通知します',
     on: '運休のお知らせ オン',
     off: '運休のお知らせ オフ',
   },
