@@ -15,7 +15,7 @@ export function createLog(level: string, destination?: DestinationStream): Logge
       level,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (label) => ({ level: label }) },
-      serializers: { err: describeError, req: ({ method }: { method: string }) => ({ method }) },
+      serializers: { err: describeError },
     },
     destination,
   );

@@ -37,9 +37,10 @@ async function start(): Promise<void> {
 
   const server = await createServer({ ...parts, network, log, clock: Date });
   closeOnSignals(server, log);
-  await server.api.listen({ ...listen, backlog: WAITING_CONNECTIONS }).catch((error: Error) => {
+  const url = await server.api.listen({ ...listen, backlog: WAITING_CONNECTIONS }).catch((error: Error) => {
     throw new SettingsError(`HOST and PORT name no place to listen (${error.message}).`);
   });
+  log.info(`Noriba is listening at ${url}`);
 }
 
 try {

@@ -4,11 +4,11 @@ import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@noriba/contract';
-import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
+import { fastify } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { Counter } from 'prom-client';
 import type { Core } from '../feature';
-import { NO_SUCH_PATH, refuseBrokenRequest, sendRefusal } from './errors';
+import { drainOnClose } from './draining';
+import { NO_SUCH_PATH, refusalSender, refuseBrokenRequest } from './errors';
 import { commonHeaderSetter } from './headers';
 import { describeRoutes } from './openApi';
 import { guardOperatorRoutes, operatorTest } from './operator';
@@ -33,22 +33,15 @@ function acceptOnlyJson(api: Api): void {
 
 export async function createApi(
   settings: HttpSettings,
-  { clock, log, metrics }: Pick<Core, 'clock' | 'log' | 'metrics'>,
+  core: Pick<Core, 'clock' | 'log' | 'metrics'>,
 ): Promise<Api> {
-  const setCommonHeaders = commonHeaderSetter(clock);
+  const setCommonHeaders = commonHeaderSetter(core.clock);
   const isOperator = operatorTest(settings.operatorToken);
-  const refusals = new Counter({
-    name: 'noriba_http_refusals_total',
-    help: 'Requests that were refused or failed',
-    labelNames: ['status'],
-    registers: [metrics],
-  });
+  const sendRefusal = refusalSender(core);
 
   const api = fastify({
-    loggerInstance: log as FastifyBaseLogger,
-    // Fastify's own request lines hold the rider's address and query.
-    logController: new LogController({ disableRequestLogging: true }),
-    childLoggerFactory: (logger) => logger,
+    // Fastify's own log lines hold the rider's address and query.
+    logger: false,
     trustProxy: settings.trustProxy,
     bodyLimit: RIDER_BODY_LIMIT,
     requestTimeout: 30 * SECOND_MS,
@@ -64,10 +57,8 @@ export async function createApi(
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   acceptOnlyJson(api);
-  api.setErrorHandler<Parameters<typeof sendRefusal>[0]>((error, request, reply) => {
-    sendRefusal(error, request, reply);
-    refusals.inc({ status: reply.statusCode });
-  });
+  drainOnClose(api);
+  api.setErrorHandler(sendRefusal);
   api.addHook('onRequest', (_request, reply, done) => {
     setCommonHeaders(reply);
     done();

@@ -1,7 +1,9 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Counter } from 'prom-client';
 import { isDatabaseAway, withoutQuery } from '../db';
+import type { Core } from '../feature';
 import { languageOf } from './language';
 import { Refusal } from './refusal';
 
@@ -56,22 +58,32 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.statusCode && error.statusCode < 500) {
     return error.code?.startsWith('FST_ERR_CTP') ? NOT_JSON : UNREADABLE;
   }
-  if (isDatabaseAway(error)) return UNAVAILABLE;
-  const route = `${request.method} ${request.routeOptions.url}`;
-  request.log.error({ err: withoutQuery(error), route }, 'A request failed');
-  return FAILED;
+  return isDatabaseAway(error) ? UNAVAILABLE : FAILED;
 }
 
-export function sendRefusal(
-  error: FastifyError | Refusal,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const { status, code, messages, headers } = error instanceof Refusal ? error : refusalFor(error, request);
-  reply
-    .code(status)
-    .headers(headers)
-    .send({ code, message: messages[languageOf(request)] });
+type ErrorHandler = (error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) => void;
+
+export function refusalSender({ log, metrics }: Pick<Core, 'log' | 'metrics'>): ErrorHandler {
+  const refusals = new Counter({
+    name: 'noriba_http_refusals_total',
+    help: 'Requests that were refused or failed',
+    labelNames: ['status'],
+    registers: [metrics],
+  });
+
+  return (error, request, reply) => {
+    const refusal = error instanceof Refusal ? error : refusalFor(error, request);
+    if (refusal === FAILED) {
+      const route = `${request.method} ${request.routeOptions.url}`;
+      log.error({ err: withoutQuery(error), route }, 'A request failed');
+    }
+    const { status, code, messages, headers } = refusal;
+    refusals.inc({ status });
+    reply
+      .code(status)
+      .headers(headers)
+      .send({ code, message: messages[languageOf(request)] });
+  };
 }
 
 const BROKEN_REQUESTS: Record<string, [status: number, code: string, message: string]> = {

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
 import { DAY_MS } from '@noriba/contract';
 import { dateOfDay } from '@noriba/server/network';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { eventually } from '../../support/eventually';
 import { healthOf } from '../../support/health';
 import { suspend } from '../../support/incidents';
 import { OPERATOR_TOKEN } from '../../support/server';
@@ -182,4 +185,22 @@ test("no body or query of a device's calls causes a failure", async () => {
       for (const { status } of answers) expect([200, 204, 400]).toContain(status);
     }),
   );
+});
+
+test('closing lets a write under way finish, and does not wait for its connection to time out', async () => {
+  const server = await startServer();
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const write = request(`${server.url}/devices`, {
+    method: 'POST',
+    headers,
+    agent: new Agent({ keepAlive: true }),
+  });
+  await once(write, 'continue');
+
+  const closed = server.close();
+  await eventually(() => server.server.api.server.listening).toBe(false);
+  write.end(JSON.stringify({ installId: randomUUID(), pushChannelId: 'phone' }));
+  const [response] = await once(write, 'response');
+  expect(response.resume().statusCode).toBe(204);
+  await closed;
 });
