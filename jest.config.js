@@ -31,6 +31,9 @@ function project(platform, testFiles) {
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/app/support/stylesheet.ts',
+      // Metro takes this source too. The compiled copy that Jest would take has lost its worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable/index',
       '^@/(.*)$': '<rootDir>/mobile/$1',
     },
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setUp.ts'],

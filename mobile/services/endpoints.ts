@@ -36,8 +36,8 @@ const publicRead: PublicRead = async (call, { dispatch }) => {
   }
 };
 
-/** Every query has one of these. `Disruptable` marks the answers that a change of a line's status outdates. */
-export const ALL_TAGS = ['Status', 'Disruptable', 'Steady'] as const;
+/** Every query has one of these. A change of any line's status outdates `Disruptable`, and that line's `Line`. */
+export const ALL_TAGS = ['Status', 'Disruptable', 'Line', 'Steady'] as const;
 
 export const api = createApi({
   baseQuery: publicRead,
@@ -67,7 +67,10 @@ export const api = createApi({
     }),
     board: build.query<Fetched<Departure[]>, string>({
       query: (stationId) => ({ url: '/boards', params: { stationId } }),
-      providesTags: ['Disruptable'],
+      providesTags: (board) => [
+        'Steady',
+        ...(board?.value ?? []).map(({ lineId }) => ({ type: 'Line' as const, id: lineId })),
+      ],
     }),
     timetable: build.query<Fetched<Timetable>, TimetableQuery>({
       query: (params) => ({ url: '/timetables', params }),

@@ -43,9 +43,9 @@ function buildStore(services: Services): AppStore {
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
         api.middleware,
       ),
-    // Placed first, so that it sees the finished store.
+    // Batching waits for a frame by default, and none comes while the app is off the screen.
     enhancers: (defaults) =>
-      defaults({ autoBatch: { type: 'tick' } }).prepend(
+      defaults({ autoBatch: { type: 'tick' } }).concat(
         rememberEnhancer(storage, STORED_RECORDS, {
           prefix: STORAGE_PREFIX,
           // A phone may kill the app at any moment, so a change is written at once.

@@ -101,6 +101,14 @@ describe('freshness', () => {
     expect(callsTo(app, '/status')).toHaveLength(1);
   });
 
+  test('a live status renews the boards of its own line only', async () => {
+    const app = await launch();
+    await mounted(app, () => [queries.useBoardQuery('fujigaoka'), queries.useBoardQuery('hinode')]);
+    app.server.calls = [];
+    await after(() => app.server.injectDisruption({ lineId: 'main', state: 'suspended' }));
+    expect(callsTo(app, '/boards').map(({ query }) => query.stationId)).toEqual(['fujigaoka']);
+  });
+
   test('a slow reply does not undo a live status that overtook it', async () => {
     const app = await launch();
     const { result } = await mounted(app, useMainLineState);

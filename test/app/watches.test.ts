@@ -158,6 +158,18 @@ describe('reminders', () => {
     expect(await app.reminders.getScheduled()).toEqual([]);
   });
 
+  test("a return from the system's settings sets the reminder again, so that it becomes exact", async () => {
+    const app = await launchWatching();
+    const schedule = jest.spyOn(app.reminders, 'schedule');
+    await app.perform(catchUp());
+    expect(schedule).not.toHaveBeenCalled();
+
+    setAppState('background');
+    setAppState('active');
+    await idle();
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
   test.each([3 * HOUR_MS, -3 * HOUR_MS])(
     'T2: a phone clock that is %i ms out moves no reminder, even after a launch offline',
     async (clockErrorMs) => {

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 /** For a wide window. The app gets a page of its own, so that its sheets and its size stay inside the frame. */
 export function Workbench({ standInUrl }: { standInUrl: string }): ReactElement {
   return (
-    <main className="box-border flex h-screen items-center justify-center gap-10 bg-border p-4">
-      <div className="box-border h-full max-h-[864px] shrink-0 overflow-hidden rounded-[46px] border-[10px] border-solid border-ink bg-white pb-2 pt-4 shadow-2xl">
+    <main className="box-border flex h-screen flex-1 items-center justify-center gap-10 bg-border p-4">
+      <div className="box-border h-full max-h-[864px] shrink-0 overflow-hidden rounded-[38px] border-[10px] border-solid border-ink bg-ink shadow-2xl">
         <iframe
           title="Noriba"
           src={window.location.href}
           allow="web-share; clipboard-write"
-          className="block h-full w-[390px] border-0"
+          className="block h-full w-[390px] border-0 bg-white"
         />
       </div>
       <iframe

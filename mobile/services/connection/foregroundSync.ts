@@ -76,7 +76,7 @@ export function startForegroundSync(
 
   dispatch(phoneLanguageRead(device.getLanguage()));
   void dispatch(reviewPermission());
-  void dispatch(alignReminders());
+  void dispatch(alignReminders({ renew: true }));
   connect();
   const ageing = setInterval(() => {
     // The train may be later than the phone knows.

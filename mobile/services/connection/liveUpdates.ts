@@ -9,9 +9,10 @@ import { catchUp, refreshWatches, type Exchange } from '../sync/exchange';
 function applyStatuses(statuses: ServiceStatus[]): AppThunk {
   return (dispatch, getState) => {
     dispatch(statusesChanged({ value: statuses, fetchedAt: dispatch(serverNow()) }));
+    const lines = statuses.map(({ lineId }) => ({ type: 'Line' as const, id: lineId }));
+    dispatch(api.util.invalidateTags(['Disruptable', ...lines]));
     // A reply that is still on its way may be older than this message.
-    const { status } = api.endpoints.status.select()(getState());
-    dispatch(api.util.invalidateTags(status === 'fulfilled' ? ['Disruptable'] : ['Disruptable', 'Status']));
+    if (!api.endpoints.status.select()(getState()).isSuccess) dispatch(api.util.invalidateTags(['Status']));
   };
 }
 

@@ -46,6 +46,6 @@ export function defineBackgroundCatchUp(services: Services): void {
   // A rider with no alerts and no watches is never woken for nothing.
   void whenRestored(store).then(() => {
     observe(store, selectHasServerBusiness, (wanted) => void setRegistered(wanted));
-    return setRegistered(selectHasServerBusiness(store.getState()));
+    if (selectHasServerBusiness(store.getState())) void setRegistered(true);
   });
 }

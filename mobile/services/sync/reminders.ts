@@ -33,8 +33,11 @@ function reminderFor(watch: ExpressWatch, state: RootState): Reminder | null {
   };
 }
 
-/** Brings the system's schedule into line with the watches. */
-export function alignReminders(): AppThunk<Promise<void>> {
+/**
+ * Brings the system's schedule into line with the watches. `renew` also sets again those that look right:
+ * Android drops the alarms of a force-stopped app, and makes exact only those set after the rider allowed that.
+ */
+export function alignReminders({ renew = false } = {}): AppThunk<Promise<void>> {
   return (dispatch, getState, { reminders, inTurn }) =>
     inTurn('reminders', async () => {
       const scheduled = new Map((await reminders.getScheduled()).map((one) => [one.watchId, one]));
@@ -49,7 +52,8 @@ export function alignReminders(): AppThunk<Promise<void>> {
         if (!wanted.some((reminder) => reminder.watchId === watchId)) await reminders.cancel(watchId);
       }
       for (const reminder of wanted) {
-        if (!shallowEqual(reminder, scheduled.get(reminder.watchId))) await reminders.schedule(reminder);
+        const differs = !shallowEqual(reminder, scheduled.get(reminder.watchId));
+        if (differs || (renew && reminder.dueAt > now)) await reminders.schedule(reminder);
       }
     });
 }
