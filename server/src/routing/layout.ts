@@ -1,7 +1,11 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../network';
 import type { Changes, Walks } from './changes';
 import type { Lane } from './lanes';
+import { ALL_DAY, periodAt } from './periods';
 import { onwardLanes, type Onward, type Seat, type ThroughRun } from './throughRuns';
+
+/** A lane with this many trips has some in most periods, so looking them all up would gain nothing. */
+const BUSY_LANE_TRIPS = 100;
 
 /** 1 searches forwards from a departure; -1 backwards from an arrival. */
 export type TimeSign = 1 | -1;
@@ -28,6 +32,8 @@ export interface Layout {
   slotStation: Int32Array;
   slotCall: Int32Array;
   slotAccess: Uint8Array;
+  /** The periods in which a trip can be boarded there. */
+  slotPeriods: Int32Array;
 
   tripStart: Int32Array;
   tripLane: Int32Array;
@@ -36,9 +42,9 @@ export interface Layout {
   /** In real time, the trip that each goes on as, or -1. */
   tripAfter: Int32Array;
 
-  /** The slots that can be boarded at station `s` are entries `boardStart[s]` up to `boardStart[s + 1]`. */
-  boardStart: Int32Array;
-  boardSlot: Int32Array;
+  /** The slots at station `s` are entries `visitStart[s]` up to `visitStart[s + 1]`. */
+  visitStart: Int32Array;
+  visitSlot: Int32Array;
 
   changeSeconds: Int32Array;
   walksAhead: Walks;
@@ -101,21 +107,39 @@ function layTrips(lanes: readonly Lane[], sign: TimeSign): Trips {
   return { tripStart, tripLane, tripOffset, tripShift };
 }
 
-function indexBoarding(
-  { slotStation, slotAccess }: Slots,
+function boardingPeriods(
+  { slotStart, slotCall, slotAccess }: Slots,
+  { tripStart, tripOffset, tripShift }: Trips,
+  boardTimes: readonly Int32Array[],
+  sign: TimeSign,
+): Int32Array {
+  const periods = new Int32Array(slotCall.length);
+  boardTimes.forEach((times, lane) => {
+    const isBusy = tripStart[lane + 1] - tripStart[lane] >= BUSY_LANE_TRIPS;
+    for (let slot = slotStart[lane]; slot < slotStart[lane + 1]; slot++) {
+      if (!(slotAccess[slot] & CAN_BOARD)) continue;
+      if (isBusy) periods[slot] = ALL_DAY;
+      for (let trip = tripStart[lane]; !isBusy && trip < tripStart[lane + 1]; trip++) {
+        periods[slot] |= periodAt(
+          Math.imul(sign, times[tripOffset[trip] + slotCall[slot]] + tripShift[trip]),
+        );
+      }
+    }
+  });
+  return periods;
+}
+
+function indexVisits(
+  { slotStart, slotStation }: Slots,
   stationCount: number,
-): Pick<Layout, 'boardStart' | 'boardSlot'> {
-  const boardStart = new Int32Array(stationCount + 1);
-  for (let slot = 0; slot < slotAccess.length; slot++) {
-    if (slotAccess[slot] & CAN_BOARD) boardStart[slotStation[slot] + 1]++;
-  }
-  for (let station = 0; station < stationCount; station++) boardStart[station + 1] += boardStart[station];
-  const boardSlot = new Int32Array(boardStart[stationCount]);
-  const free = boardStart.slice();
-  for (let slot = 0; slot < slotAccess.length; slot++) {
-    if (slotAccess[slot] & CAN_BOARD) boardSlot[free[slotStation[slot]]++] = slot;
-  }
-  return { boardStart, boardSlot };
+): Pick<Layout, 'visitStart' | 'visitSlot'> {
+  const visitSlot = new Int32Array(slotStart[slotStart.length - 1]);
+  const visitStart = new Int32Array(stationCount + 1);
+  for (let slot = 0; slot < visitSlot.length; slot++) visitStart[slotStation[slot] + 1]++;
+  for (let station = 0; station < stationCount; station++) visitStart[station + 1] += visitStart[station];
+  const free = visitStart.slice();
+  for (let slot = 0; slot < visitSlot.length; slot++) visitSlot[free[slotStation[slot]]++] = slot;
+  return { visitStart, visitSlot };
 }
 
 export function layOut(
@@ -126,8 +150,7 @@ export function layOut(
 ): Layout {
   const slots = laySlots(lanes, sign);
   const trips = layTrips(lanes, sign);
-  const departures = lanes.map((lane) => lane.departures);
-  const arrivals = lanes.map((lane) => lane.arrivals);
+  const boardTimes = lanes.map((lane) => (sign > 0 ? lane.departures : lane.arrivals));
 
   const tripAfter = new Int32Array(trips.tripLane.length).fill(-1);
   const links = throughRuns.map((seats) => {
@@ -140,8 +163,9 @@ export function layOut(
   return {
     sign,
     lanes,
-    boardTimes: sign > 0 ? departures : arrivals,
-    alightTimes: sign > 0 ? arrivals : departures,
+    boardTimes,
+    alightTimes: lanes.map((lane) => (sign > 0 ? lane.arrivals : lane.departures)),
+    slotPeriods: boardingPeriods(slots, trips, boardTimes, sign),
     isBus: Uint8Array.from(lanes, (lane) => Number(lane.pattern.mode === 'bus')),
     onward: onwardLanes(links, trips.tripStart, trips.tripLane),
     tripAfter,
@@ -150,6 +174,6 @@ export function layOut(
     walksBehind: sign > 0 ? changes.walksIn : changes.walksOut,
     ...slots,
     ...trips,
-    ...indexBoarding(slots, changes.seconds.length),
+    ...indexVisits(slots, changes.seconds.length),
   };
 }

@@ -1,7 +1,8 @@
-import { CAN_ALIGHT, CAN_BOARD } from '../network';
+import { CAN_ALIGHT } from '../network';
 import { NEVER } from './changes';
 import type { Layout } from './layout';
 import { rideBetween, type Path, type Ride } from './paths';
+import { periodsBetween } from './periods';
 
 export const MAX_RIDES = 12;
 
@@ -38,8 +39,8 @@ export class Raptor {
   /** By station. Arrivals are kept apart from readiness to board, so that no walk follows a walk. */
   private readonly arrived: Int32Array;
   private readonly ready: Int32Array;
-  /** `ready` where the last round improved it, else NEVER. */
-  private readonly newlyReady: Int32Array;
+  /** The periods by which the last round improved `ready`. Any later trip has been tried already. */
+  private readonly gained: Int32Array;
   private readonly readyLabel: Int32Array;
   private readonly readyWalk: Int32Array;
   private readonly walkToTarget: Int32Array;
@@ -63,7 +64,7 @@ export class Raptor {
   constructor(stationCount: number) {
     this.arrived = new Int32Array(stationCount);
     this.ready = new Int32Array(stationCount);
-    this.newlyReady = new Int32Array(stationCount).fill(NEVER);
+    this.gained = new Int32Array(stationCount);
     this.readyLabel = new Int32Array(stationCount);
     this.readyWalk = new Int32Array(stationCount);
     this.walkToTarget = new Int32Array(stationCount);
@@ -75,14 +76,13 @@ export class Raptor {
 
   /** The best path for each number of rides that beats all those with fewer, fewest rides first. */
   scan(layout: Layout, scan: Scan): Path[] {
-    const { maxRides = MAX_RIDES, bus } = scan;
+    const { maxRides = MAX_RIDES, bus, target } = scan;
     this.start(layout, scan);
     const paths: Path[] = [];
     for (let round = 0; round < maxRides && this.markedCount > 0; round++) {
       this.roundLabels = round * this.arrived.length * LABEL_SIZE;
       this.bestLabel = NO_LABEL;
-      const laneCount = this.queueLanes(layout, bus);
-      for (let index = 0; index < laneCount; index++) this.scanLane(layout, this.queue[index]);
+      this.scanLanes(layout, this.queueLanes(layout, bus), target);
       if (this.bestLabel !== NO_LABEL) paths.push(this.bestPath(layout));
       this.unmark();
       this.change(layout);
@@ -109,13 +109,15 @@ export class Raptor {
     this.setOff(layout, source, (sign * time) | 0, 0, NO_LABEL);
   }
 
-  private queueLanes({ boardStart, boardSlot, slotLane, isBus }: Layout, bus: boolean): number {
+  private queueLanes({ visitStart, visitSlot, slotLane, slotPeriods, isBus }: Layout, bus: boolean): number {
     const { marked, markedCount, firstSlot, lastSlot, queue } = this;
     let laneCount = 0;
     for (let index = 0; index < markedCount; index++) {
       const station = marked[index];
-      for (let entry = boardStart[station], end = boardStart[station + 1]; entry < end; entry++) {
-        const slot = boardSlot[entry];
+      const gained = this.gained[station];
+      for (let entry = visitStart[station], end = visitStart[station + 1]; entry < end; entry++) {
+        const slot = visitSlot[entry];
+        if (!(slotPeriods[slot] & gained)) continue;
         const lane = slotLane[slot];
         if (firstSlot[lane] === NEVER) {
           if (!bus && isBus[lane]) continue;
@@ -128,9 +130,21 @@ export class Raptor {
     return laneCount;
   }
 
+  /** The target's own lanes go first, since the time that they set cuts the others short. */
+  private scanLanes(layout: Layout, laneCount: number, target: number): void {
+    const { firstSlot, queue } = this;
+    for (let visit = layout.visitStart[target]; visit < layout.visitStart[target + 1]; visit++) {
+      const lane = layout.slotLane[layout.visitSlot[visit]];
+      if (firstSlot[lane] !== NEVER) this.scanLane(layout, lane);
+    }
+    for (let index = 0; index < laneCount; index++) {
+      if (firstSlot[queue[index]] !== NEVER) this.scanLane(layout, queue[index]);
+    }
+  }
+
   private scanLane(layout: Layout, lane: number): void {
-    const { sign, slotStation, slotCall, slotAccess, tripOffset, tripShift } = layout;
-    const { arrived, newlyReady, readyWalk } = this;
+    const { sign, slotStation, slotCall, slotAccess, slotPeriods, tripOffset, tripShift } = layout;
+    const { arrived, gained, readyWalk } = this;
     const boardTimes = layout.boardTimes[lane];
     const alightTimes = layout.alightTimes[lane];
     const firstTrip = layout.tripStart[lane];
@@ -153,8 +167,8 @@ export class Raptor {
         this.alight(layout, time, trip, onSlot, trip, slot);
       }
 
-      const ready = newlyReady[station];
-      if (ready >= this.best || !(slotAccess[slot] & CAN_BOARD)) continue;
+      if (!(slotPeriods[slot] & gained[station])) continue;
+      const ready = this.ready[station];
       // The first trip that leaves once the rider is ready. Mostly it is the one they are on.
       let low = firstTrip;
       let high = trip;
@@ -231,22 +245,24 @@ export class Raptor {
   /** Makes the rider ready to board at a station and at those within a walk of it. */
   private setOff({ walksAhead }: Layout, station: number, time: number, change: number, label: number): void {
     this.getReady(station, time + change, 0, label);
-    for (let walk = walksAhead.start[station], end = walksAhead.start[station + 1]; walk < end; walk++) {
-      const seconds = walksAhead.seconds[walk];
-      this.getReady(walksAhead.station[walk], time + seconds, seconds, label);
+    const { start, station: others, seconds } = walksAhead;
+    for (let walk = start[station], end = start[station + 1]; walk < end; walk++) {
+      this.getReady(others[walk], time + seconds[walk], seconds[walk], label);
     }
   }
 
   private getReady(station: number, time: number, walk: number, label: number): void {
-    if (time >= this.ready[station] || time >= this.best) return;
-    if (this.newlyReady[station] === NEVER) this.marked[this.markedCount++] = station;
-    this.ready[station] = this.newlyReady[station] = time;
+    const before = Math.min(this.ready[station], this.best);
+    if (time >= before) return;
+    if (this.gained[station] === 0) this.marked[this.markedCount++] = station;
+    this.gained[station] |= periodsBetween(time, before);
+    this.ready[station] = time;
     this.readyLabel[station] = label;
     this.readyWalk[station] = walk;
   }
 
   private unmark(): void {
-    for (let index = 0; index < this.markedCount; index++) this.newlyReady[this.marked[index]] = NEVER;
+    for (let index = 0; index < this.markedCount; index++) this.gained[this.marked[index]] = 0;
     this.markedCount = 0;
   }
 

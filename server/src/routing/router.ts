@@ -10,6 +10,8 @@ import { createTimetables, type ClosedFor, type LiveState } from './timetables';
 
 /** Fewer transfers are worth offering if they cost no more than this. */
 const TRADE_OFF_SECONDS = 3600;
+/** Most journeys end within this, and a scan that looks no further is much the quicker. */
+const FIRST_LOOK_SECONDS = 4 * 3600;
 
 export interface Search extends Ends {
   at: Instant;
@@ -19,7 +21,7 @@ export interface Search extends Ends {
 
 /** Searches the three service days around an instant. */
 export interface Searcher {
-  /** One scan: the best time for each number of transfers that beats all smaller numbers. */
+  /** The best time, after any slower ways that save transfers and are worth it. */
   tradeOffs(search: Search): Itinerary[];
   /**
    * Batches of itineraries, moving away from `at` until the days run out. None is beaten by another on all
@@ -59,6 +61,18 @@ export function createRouter(
       return raptor.scan(timetable.layout(sign), { source, target, time, limit, maxRides, bus: search.bus });
     }
 
+    function bestPaths(search: Search, sign: TimeSign, time: number): Path[] {
+      const firstLimit = time + sign * FIRST_LOOK_SECONDS;
+      const near = scan(search, sign, time, firstLimit);
+      const paths = near.length > 0 ? near : scan(search, sign, time);
+      if (paths.length === 0) return paths;
+      const limit = paths[paths.length - 1].time + sign * TRADE_OFF_SECONDS;
+      if (paths === near && sign * limit > sign * firstLimit) {
+        return [...scan(search, sign, time, limit, near[0].rides.length - 1), ...near];
+      }
+      return paths.filter((path) => sign * path.time <= sign * limit);
+    }
+
     function outset({ at, by }: Search): { sign: TimeSign; time: number } {
       const seconds = (at - timetable.start) / 1000;
       return by === 'departure'
@@ -81,7 +95,7 @@ export function createRouter(
 
       tradeOffs(search) {
         const { sign, time } = outset(search);
-        return scan(search, sign, time).map(({ rides }) => itineraryOf(rides, search, context));
+        return bestPaths(search, sign, time).map(({ rides }) => itineraryOf(rides, search, context));
       },
 
       async *successive(search) {
@@ -89,12 +103,11 @@ export function createRouter(
         /** The near end's time of each itinerary given so far, by its far end's time and its rides. */
         const given = new Map<string, number>();
         for (let time = firstTime; ; await pause()) {
-          const paths = scan(search, sign, time);
+          const paths = bestPaths(search, sign, time);
           if (paths.length === 0) return;
-          const bestTime = paths[paths.length - 1].time;
           const batch: Itinerary[] = [];
           let nearest = NEVER;
-          for (const path of paths.filter((each) => Math.abs(each.time - bestTime) <= TRADE_OFF_SECONDS)) {
+          for (const path of paths) {
             const key = `${path.time} ${path.rides.length}`;
             if (!given.has(key)) {
               const tight = await tighten(search, sign, time, path);

@@ -63,7 +63,7 @@ export const railwayPlan = fc.record({
 export const question = fc.record({
   from: station,
   ahead: between(1, STATION_COUNT - 1),
-  minute,
+  minute: fc.noBias(fc.oneof(minute, minute, between(1180, 1300), between(1580, 1700))),
   bus: fc.boolean(),
 });
 

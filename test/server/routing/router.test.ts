@@ -2,9 +2,9 @@ import { buildChanges, createRouter } from '@noriba/server/routing';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { changeTimes, everyJourney, everyRide } from './exhaustiveSearch';
-import { buildRailway, question, railwayPlan, STATION_COUNT } from './randomRailway';
+import { buildRailway, MINUTE, question, railwayPlan, STATION_COUNT } from './randomRailway';
 
-function bestForEachTransferCount(journeys, { at, by }) {
+function bestTradeOffs(journeys, { at, by }) {
   const inTime = journeys.filter(({ departure, arrival }) =>
     by === 'departure' ? departure >= at : arrival <= at,
   );
@@ -12,7 +12,7 @@ function bestForEachTransferCount(journeys, { at, by }) {
   for (const journey of inTime.sort((a, b) => a.transfers - b.transfers || cost(a, by) - cost(b, by))) {
     if (best.length === 0 || cost(journey, by) < cost(best.at(-1), by)) best.push(journey);
   }
-  return best;
+  return best.filter((journey) => cost(journey, by) - cost(best.at(-1), by) <= 60 * MINUTE);
 }
 
 const cost = (journey, by) => (by === 'departure' ? journey.arrival : -journey.departure);
@@ -91,7 +91,7 @@ describe.each(['departure', 'arrival'])('by %s', (by) => {
             };
             const rides = everyRide(railway, bus);
             const journeys = everyJourney(rides, change, from, to);
-            const expected = bestForEachTransferCount(journeys, search);
+            const expected = bestTradeOffs(journeys, search);
             const summary = (journey) => [journey.transfers, cost(journey, by)];
 
             const tradeOffs = searcher.tradeOffs(search);
@@ -99,7 +99,7 @@ describe.each(['departure', 'arrival'])('by %s', (by) => {
 
             const successive = [];
             for await (const batch of searcher.successive(search)) successive.push(...batch);
-            expect(bestForEachTransferCount(successive, search).map(summary).at(-1)).toEqual(
+            expect(bestTradeOffs(successive, search).map(summary).at(-1)).toEqual(
               expected.map(summary).at(-1),
             );
             expect(journeys.filter((journey) => successive.some((found) => beats(journey, found)))).toEqual(

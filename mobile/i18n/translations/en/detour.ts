@@ -2,7 +2,7 @@ export const detour = {
   title: 'Detour',
   search: 'Find detour',
   changeStations: 'Change stations',
-  hintTitle: 'Get around a suspension',
+  hintTitle: 'Find a way around',
   hint: 'Choose two stations. Routes include other companies’ lines and short walks.',
   suspendedNow: 'Suspended now',
   avoiding: 'Avoiding the suspended section',

@@ -4,7 +4,7 @@ export const detour: typeof english = {
   title: 'う回ルート',
   search: 'う回ルートを検索',
   changeStations: '駅を変更',
-  hintTitle: '運転見合わせ区間をう回',
+  hintTitle: '別のルートを探す',
   hint: '出発駅と到着駅を選ぶと、他社線や徒歩を含むルートをご案内します。',
   suspendedNow: '運転見合わせ中の区間',
   avoiding: '運転見合わせ区間を避けたルート',

@@ -5,7 +5,7 @@ export const planner: typeof english = {
   includeBuses: 'バスを利用する',
   search: '経路を検索',
   recent: '検索履歴',
-  hintTitle: '目的地までまとめて検索',
+  hintTitle: '目的地までご案内',
   hint: '出発地と到着地を選んでください。検索した区間はここに表示されます。',
 
   resultsTitle: '検索結果',
