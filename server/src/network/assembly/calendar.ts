@@ -8,11 +8,15 @@ import { dayKindFinder } from './dayKinds';
 /** Numbers each distinct set of service dates. */
 export class ServiceTable {
   readonly services: { feed: Feed; days: DaySet }[] = [];
-  private readonly byFeed = new Map<Feed, Map<DaySet, number>>();
+  private readonly byFeed = new Map<Feed, Map<string, number>>();
+  private latest = 0;
 
   indexOf(feed: Feed, days: DaySet): number {
+    const latest = this.services.at(this.latest);
+    if (latest?.feed === feed && latest.days === days) return this.latest;
+    // A Map hashes only a bigint's lowest bits, which are the same for all services that begin late.
     const indexes = entryOf(this.byFeed, feed, () => new Map());
-    return entryOf(indexes, days, () => this.services.push({ feed, days }) - 1);
+    return (this.latest = entryOf(indexes, days.toString(32), () => this.services.push({ feed, days }) - 1));
   }
 }
 

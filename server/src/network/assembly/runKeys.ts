@@ -8,26 +8,25 @@ export class RunKeys {
 
   /**
    * On the dates when its key is taken, a chain goes by its first station too, which outlasts a timetable
-   * revision as a trip id would not. So it may come back as several, each with its share of the dates.
+   * revision as a trip id would not. So it may get several keys, each with its share of the dates.
    */
-  claim(company: Company, chain: Chain): Chain[] {
-    const wanted = company.prefix + chain.key;
-    const pieces: Chain[] = [];
-    for (let attempt = 0, days = chain.days; days; attempt++) {
-      const suffix = attempt > 1 ? `-${attempt}` : '';
-      const key = attempt === 0 ? wanted : `${wanted}@${chain.legs[0].course.stations[0].id}${suffix}`;
+  claim(company: Company, { key: wanted, days: dates, legs }: Chain): { key: string; days: DaySet }[] {
+    const shares: { key: string; days: DaySet }[] = [];
+    for (let attempt = 0, days = dates; days; attempt++) {
+      const origin = attempt > 0 ? `@${legs[0].course.stations[0].id}` : '';
+      const key = company.prefix + wanted + origin + (attempt > 1 ? `-${attempt}` : '');
       const claim = this.claims.get(key);
       if (!claim) {
         this.claims.set(key, { company, days });
-        pieces.push({ ...chain, key, days });
+        shares.push({ key, days });
         break;
       }
       const free = claim.company === company ? days & ~claim.days : 0n;
       if (!free) continue;
-      pieces.push({ ...chain, key, days: free });
+      shares.push({ key, days: free });
       claim.days |= free;
       days ^= free;
     }
-    return pieces;
+    return shares;
   }
 }

@@ -1,5 +1,5 @@
 import { entryOf, groupBy } from '../collections';
-import type { Feed } from '../gtfs/types';
+import type { DaySet, Feed } from '../gtfs/types';
 import { CAN_ALIGHT, CAN_BOARD, type Hop, type Pattern, type Run, type Stop, type TripPart } from '../types';
 import type { ServiceTable } from './calendar';
 import { chainTrips, departureOf, type Chain } from './chains';
@@ -21,6 +21,8 @@ interface Draft {
   feed: Feed;
   chain: Chain;
   template: Template;
+  key: string;
+  days: DaySet;
   departure: number;
 }
 
@@ -106,14 +108,14 @@ function placeTimes({ feed, chain, template: { pattern } }: Draft, offset: numbe
 }
 
 function makeRun(draft: Draft, index: number, offset: number, services: ServiceTable): Run {
-  const { feed, chain, template } = draft;
+  const { feed, chain, template, key, days } = draft;
   return {
     index,
-    key: chain.key,
+    key,
     number: chain.number,
     pattern: template.pattern,
     offset,
-    service: services.indexOf(feed, chain.days),
+    service: services.indexOf(feed, days),
     type: template.type,
     parts: placeTimes(draft, offset),
     stops: template.stops,
@@ -134,15 +136,18 @@ export function buildRuns(
   const drafts: Draft[][] = [];
   for (const [company, ofCompany] of groupBy(routes, (route) => route.company)) {
     const { feed } = company;
-    for (const unkeyed of chainTrips(feed, ofCompany)) {
-      const template = templates.of(unkeyed);
-      const departure = departureOf(feed, unkeyed.legs[0].trip) + unkeyed.shift;
+    for (const chain of chainTrips(feed, ofCompany)) {
+      const template = templates.of(chain);
+      const departure = departureOf(feed, chain.legs[0].trip) + chain.shift;
       const ofPattern = (drafts[template.pattern.index] ??= []);
-      for (const chain of keys.claim(company, unkeyed)) ofPattern.push({ feed, chain, template, departure });
+      for (const { key, days } of keys.claim(company, chain)) {
+        ofPattern.push({ feed, chain, template, key, days, departure });
+      }
     }
   }
 
   const patterns = [...templates.patterns.values()];
+  const runs: Run[] = [];
   const sources: RunSource[] = [];
   for (const pattern of patterns) {
     const ofPattern = drafts[pattern.index].sort((a, b) => a.departure - b.departure);
@@ -150,11 +155,13 @@ export function buildRuns(
     pattern.arrivals = new Int32Array(ofPattern.length * callCount);
     pattern.departures = new Int32Array(ofPattern.length * callCount);
     pattern.runs = ofPattern.map((draft, place) => {
-      const run = makeRun(draft, sources.length, place * callCount, services);
-      sources.push({ run, chain: draft.chain });
+      const run = makeRun(draft, runs.length, place * callCount, services);
+      runs.push(run);
+      const { chain, days, departure } = draft;
+      if (!chain.legs[0].trip.headways) sources.push({ run, legs: chain.legs, days, departure });
       return run;
     });
   }
   linkThroughRuns(sources);
-  return { patterns, runs: sources.map(({ run }) => run) };
+  return { patterns, runs };
 }

@@ -26,11 +26,13 @@ function topOf(stop: FeedStop): FeedStop {
 
 /** A platform's id stands for its station. */
 export function placeResolver(companies: readonly Company[]): Resolve<Place> {
-  const places = companies.flatMap((company) =>
-    company.feed.stops.map((stop): [string, Place] => [company.prefix + stop.id, { company, stop }]),
-  );
-  const resolve = resolverOf('station', new Map(places), ({ stop }) => (stop.parent ? [] : [stop.names]));
+  const listPlaces = (): [string, Place][] =>
+    companies.flatMap((company) =>
+      company.feed.stops.map((stop): [string, Place] => [company.prefix + stop.id, { company, stop }]),
+    );
+  let resolve: Resolve<Place> | undefined;
   return (id, path) => {
+    resolve ??= resolverOf('station', new Map(listPlaces()), ({ stop }) => (stop.parent ? [] : [stop.names]));
     const { company, stop } = resolve(id, path);
     return { company, stop: topOf(stop) };
   };

@@ -1,21 +1,20 @@
-import { entryOf } from '../collections';
+import { groupBy } from '../collections';
 import { metersBetween } from '../geometry';
-import type { FeedTrip } from '../gtfs/types';
-import { CAN_BOARD, type Crossing, type Run, type Station } from '../types';
-import type { Chain, Leg } from './chains';
+import type { DaySet, FeedTrip } from '../gtfs/types';
+import { CAN_BOARD, type Crossing, type Hop, type Run, type Station } from '../types';
+import type { Leg } from './chains';
 
 /** Nobody is kept aboard through a longer layover. */
 const MAX_WAIT_SECONDS = 20 * 60;
 const ACROSS_THE_STREET_METERS = 150;
 const BUS_STOPS_COMPARED = 4;
+const NEARLY_IN_LINE = 1.1;
 
 export interface RunSource {
   run: Run;
-  chain: Chain;
-}
-
-function departureOf({ pattern, offset }: Run): number {
-  return pattern.departures[offset];
+  legs: readonly Leg[];
+  days: DaySet;
+  departure: number;
 }
 
 function arrivalOf({ pattern, offset }: Run): number {
@@ -26,18 +25,23 @@ function endsOf({ gap, way }: Crossing): [Station, Station] {
   return way === 'down' ? [gap.from, gap.to] : [gap.to, gap.from];
 }
 
+function trainTurnsBack(run: Run, inward: Hop, outward: Hop): boolean {
+  const [cameFrom] = endsOf(inward.crossings[inward.crossings.length - 1]);
+  const [meeting, goesTo] = endsOf(outward.crossings[0]);
+  if (cameFrom === goesTo || inward.line === outward.line) return cameFrom === goesTo;
+
+  // Two lines may share their track without sharing their stations.
+  const lately = run.stops.slice(Math.floor(run.stops.length / 2));
+  const inLine = Math.abs(metersBetween(meeting, cameFrom) - metersBetween(meeting, goesTo));
+  return (
+    lately.some(({ station }) => station === goesTo) ||
+    metersBetween(cameFrom, goesTo) < inLine * NEARLY_IN_LINE
+  );
+}
+
 function turnsBack(run: Run, next: Run): boolean {
   const [inward, outward] = [run.pattern.hops[run.pattern.hops.length - 1], next.pattern.hops[0]];
-  if (run.pattern.mode === 'rail') {
-    const [cameFrom] = endsOf(inward.crossings[inward.crossings.length - 1]);
-    const [meeting, goesTo] = endsOf(outward.crossings[0]);
-    const retraces = run.stops.slice(-run.stops.length / 2 - 1).some(({ station }) => station === goesTo);
-    // Two lines may share their track without sharing their stations.
-    const isSharp =
-      metersBetween(cameFrom, goesTo) <
-      Math.abs(metersBetween(meeting, cameFrom) - metersBetween(meeting, goesTo)) * 1.1;
-    return cameFrom === goesTo || (inward.line !== outward.line && (retraces || isSharp));
-  }
+  if (run.pattern.mode === 'rail') return trainTurnsBack(run, inward, outward);
   if (inward.line === outward.line) return inward.way !== outward.way;
   const before = run.stops.slice(-1 - BUS_STOPS_COMPARED, -1);
   return next.stops
@@ -47,73 +51,51 @@ function turnsBack(run: Run, next: Run): boolean {
     );
 }
 
-function meets(run: Run, next: Run): boolean {
-  return (
-    next !== run &&
-    next.pattern.mode === run.pattern.mode &&
-    next.pattern.stations[0] === run.pattern.stations.at(-1) &&
-    departureOf(next) >= arrivalOf(run) &&
-    departureOf(next) > departureOf(run)
-  );
-}
-
-function blockOf({ trip, course }: Leg): string | null {
-  return trip.blockId && `${course.owner.company.feed.file} ${trip.blockId}`;
+function meets({ run, departure }: RunSource, next: RunSource): boolean {
+  const { mode, stations } = next.run.pattern;
+  const isLater = next.departure >= arrivalOf(run) && next.departure > departure;
+  return isLater && mode === run.pattern.mode && stations[0] === run.pattern.stations.at(-1);
 }
 
 /** On each date, only the vehicle's very next run counts. `block` is by departure. */
-function nextInBlock({ run, chain }: RunSource, block: readonly RunSource[]): RunSource[] {
+function nextInBlock(source: RunSource, block: readonly RunSource[]): RunSource[] {
   const found: RunSource[] = [];
-  const arrival = arrivalOf(run);
-  let open = chain.days;
+  const arrival = arrivalOf(source.run);
+  const { company } = source.legs[0].course.owner;
+  let open = source.days;
   for (const next of block) {
-    const wait = departureOf(next.run) - arrival;
-    if (wait > MAX_WAIT_SECONDS || !open) break;
-    if (wait < 0 || next.run === run || !(open & next.chain.days)) continue;
-    open &= ~next.chain.days;
-    const takesRiders = next.run.pattern.access.some((access) => access & CAN_BOARD);
-    if (meets(run, next.run) && takesRiders && !turnsBack(run, next.run)) found.push(next);
+    if (next.departure < arrival) continue;
+    if (next.departure > arrival + MAX_WAIT_SECONDS || !open) break;
+    if (next === source || next.legs[0].course.owner.company !== company || !(open & next.days)) continue;
+    open &= ~next.days;
+    if (!meets(source, next) || turnsBack(source.run, next.run)) continue;
+    if (next.run.pattern.access.some((access) => access & CAN_BOARD)) found.push(next);
   }
   return found;
 }
 
 /** Fills in `continuesAs` from blocks, and from the in-seat rows of transfers.txt, which have the last word. */
 export function linkThroughRuns(sources: readonly RunSource[]): void {
-  const named = new Set(
-    sources.flatMap(({ chain }) => [...(chain.legs[chain.legs.length - 1].trip.staysAboard?.keys() ?? [])]),
-  );
-  const byFirstTrip = new Map<FeedTrip, RunSource[]>();
-  const byBlock = new Map<string, RunSource[]>();
-  for (const source of sources) {
-    const [first] = source.chain.legs;
-    if (first.trip.headways) continue;
-    const block = blockOf(first);
-    if (block) entryOf(byBlock, block, () => []).push(source);
-    if (named.has(first.trip)) entryOf(byFirstTrip, first.trip, () => []).push(source);
-  }
-  for (const block of byBlock.values()) block.sort((a, b) => departureOf(a.run) - departureOf(b.run));
+  const byBlock = groupBy(sources, ({ legs }) => legs[0].trip.blockId);
+  byBlock.delete(null);
+  for (const block of byBlock.values()) block.sort((a, b) => a.departure - b.departure);
+  let byFirstTrip: Map<FeedTrip, RunSource[]> | undefined;
+  const runsBeginning = (trip: FeedTrip): RunSource[] =>
+    (byFirstTrip ??= groupBy(sources, ({ legs }) => legs[0].trip)).get(trip) ?? [];
 
   for (const source of sources) {
-    const last = source.chain.legs[source.chain.legs.length - 1];
-    const { staysAboard, blockId, headways } = last.trip;
-    if (headways || !(staysAboard || blockId)) continue;
-    const stated = [...(staysAboard ?? [])].flatMap(([trip, stays]) =>
-      stays ? (byFirstTrip.get(trip) ?? []) : [],
-    );
-    const inferred = nextInBlock(source, byBlock.get(blockOf(last) ?? '') ?? []);
+    const { staysAboard, blockId } = source.legs[source.legs.length - 1].trip;
+    if (!staysAboard && !blockId) continue;
+    const candidates = nextInBlock(source, byBlock.get(blockId) ?? []);
+    staysAboard?.forEach((stays, trip) => stays && candidates.unshift(...runsBeginning(trip)));
 
     let covered = 0n;
-    for (const { run, chain } of [...stated, ...inferred]) {
-      const days = chain.days & source.chain.days;
-      if (
-        !days ||
-        days & covered ||
-        !meets(source.run, run) ||
-        staysAboard?.get(chain.legs[0].trip) === false
-      )
-        continue;
+    for (const next of candidates) {
+      const days = next.days & source.days;
+      const mustAlight = staysAboard?.get(next.legs[0].trip) === false;
+      if (!days || days & covered || mustAlight || !meets(source, next)) continue;
       covered |= days;
-      source.run.continuesAs = [...source.run.continuesAs, run];
+      source.run.continuesAs = [...source.run.continuesAs, next.run];
     }
   }
 }

@@ -1,14 +1,13 @@
-import { openAsBlob } from 'node:fs';
 import path from 'node:path';
-import { BlobReader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 import { sumOf } from '../collections';
 import { messageOf, NetworkError } from '../problems';
 import { LINE_TOO_LONG, MAX_LINE_BYTES, MAX_UNPACKED_BYTES, TOO_LARGE } from './limits';
+import { listZip, unpack, type FileEntry } from './zip';
 
 export const LINE_FEED = 10;
 export const CARRIAGE_RETURN = 13;
-/** Lets another thread unpack while this one parses. */
-const CHUNKS_AHEAD = 8;
+/** Text of this size is short-lived enough for the cheap kind of garbage collection. */
+const BLOCK_BYTES = 2 ** 15;
 
 /** The tables of a GTFS zip, by their usual names such as `stops.txt`. */
 export interface Archive {
@@ -52,28 +51,19 @@ function findTables(entries: readonly FileEntry[], file: string): Map<string, Fi
   return tables;
 }
 
-function unpack(entry: FileEntry): ReadableStream<Uint8Array> {
-  let fail: (error: unknown) => void;
-  const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>(
-    { start: (controller) => void (fail = (error) => controller.error(error)) },
-    undefined,
-    { highWaterMark: CHUNKS_AHEAD },
-  );
-  entry.getData(writable, { checkSignature: true }).catch((error) => fail(error));
-  return readable;
-}
-
 async function* readBlocks(entry: FileEntry | undefined, file: string): AsyncGenerator<Buffer> {
   if (!entry) return;
   let rest: Buffer = Buffer.alloc(0);
   try {
-    for await (const chunk of unpack(entry)) {
-      const bytes = Buffer.concat([rest, chunk]);
-      // A carriage return at the very end may be half of a CRLF.
-      const end = bytes.lastIndexOf(LINE_FEED) + 1 || bytes.lastIndexOf(CARRIAGE_RETURN, -2) + 1;
-      rest = bytes.subarray(end);
-      if (rest.length > MAX_LINE_BYTES) throw new NetworkError(file, LINE_TOO_LONG);
-      if (end > 0) yield bytes.subarray(0, end);
+    for await (const piece of unpack(entry)) {
+      for (let start = 0; start < piece.length; start += BLOCK_BYTES) {
+        const bytes = Buffer.concat([rest, piece.subarray(start, start + BLOCK_BYTES)]);
+        // A carriage return at the very end may be half of a CRLF.
+        const end = bytes.lastIndexOf(LINE_FEED) + 1 || bytes.lastIndexOf(CARRIAGE_RETURN, -2) + 1;
+        rest = bytes.subarray(end);
+        if (rest.length > MAX_LINE_BYTES) throw new NetworkError(file, LINE_TOO_LONG);
+        if (end > 0) yield bytes.subarray(0, end);
+      }
     }
   } catch (error) {
     throw asNetworkError(error, file);
@@ -82,17 +72,11 @@ async function* readBlocks(entry: FileEntry | undefined, file: string): AsyncGen
 }
 
 export async function openArchive(dir: string, file: string): Promise<Archive> {
-  let entries: FileEntry[];
-  try {
-    const zip = new ZipReader(new BlobReader(await openAsBlob(path.join(dir, file))), {
-      useWebWorkers: false,
-    });
-    entries = (await zip.getEntries()).filter((entry) => !entry.directory);
-  } catch (error) {
+  const entries = await listZip(path.join(dir, file)).catch((error) => {
     throw asNetworkError(error, file);
-  }
-  if (sumOf(entries, (entry) => entry.uncompressedSize) > MAX_UNPACKED_BYTES)
-    throw new NetworkError(file, TOO_LARGE);
+  });
+  const unpackedBytes = sumOf(entries, (entry) => entry.uncompressedSize);
+  if (unpackedBytes > MAX_UNPACKED_BYTES) throw new NetworkError(file, TOO_LARGE);
 
   const tables = findTables(entries, file);
   const fileOf = (table: string): string => `${file}/${tables.get(table)?.filename ?? table}`;

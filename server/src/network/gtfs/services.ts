@@ -24,7 +24,9 @@ interface ServiceRows {
 }
 
 function toDaySet({ weekly, added, removed }: ServiceRows, originDay: Day): DaySet {
-  const lastDay = [...weekly.map(({ last }) => last), ...added].reduce((a, b) => Math.max(a, b), originDay);
+  let lastDay = originDay;
+  for (const { last } of weekly) lastDay = Math.max(lastDay, last);
+  for (const day of added) lastDay = Math.max(lastDay, day);
   const bytes = Buffer.alloc(((lastDay - originDay) >> 3) + 1);
   const mark = (day: Day, runs: boolean): void => {
     const bit = day - originDay;

@@ -5,7 +5,7 @@ import { MAX_STOP_TIMES, TOO_MANY_STOP_TIMES } from './limits';
 import type { Stops } from './stops';
 import { openTable, type FeedSource, type Table } from './table';
 import type { Trips } from './trips';
-import type { FeedTrip } from './types';
+import type { FeedStop, FeedTrip } from './types';
 import { parseInteger, parseTime } from './values';
 
 const TABLE = 'stop_times.txt';
@@ -56,6 +56,20 @@ function isAvailable(column: string, text: string): boolean {
   return text === '' || parseInteger(column, text, 3) !== NOT_AVAILABLE;
 }
 
+/** A stop is mostly followed by the one that followed it last time, and trying that is quicker than hashing. */
+function stopFinder({ byId, list }: Stops): (id: string) => FeedStop | null | undefined {
+  const followers = [...list];
+  let previous = 0;
+  return (id) => {
+    const stop = followers[previous]?.id === id ? followers[previous] : byId.get(id);
+    if (stop) {
+      followers[previous] = stop;
+      previous = stop.index;
+    }
+    return stop;
+  };
+}
+
 export async function readStopTimeRows(
   source: FeedSource,
   trips: Trips,
@@ -68,6 +82,7 @@ export async function readStopTimeRows(
     expected: ['departure_time'],
   });
   const lastRows = new Int32Array(trips.list.length).fill(-1);
+  const findStop = stopFinder(stops);
   const trackIndexes = new Map([['', 0]]);
   let cells = new Int32Array(Math.ceil(source.archive.sizeOf(TABLE) / USUAL_ROW_BYTES) * ROW_SIZE);
   let row = 0;
@@ -80,7 +95,7 @@ export async function readStopTimeRows(
     if (values[0] !== currentId) trip = trips.byId.get((currentId = values[0]));
     if (trip === undefined) table.setAside(line, 'its trip_id is not in trips.txt', currentId);
     if (!trip) return;
-    const stop = stops.byId.get(values[1]);
+    const stop = findStop(values[1]);
     if (stop === undefined) table.setAside(line, 'its stop_id is not in stops.txt', values[1]);
     if (!stop) return;
 
@@ -90,7 +105,7 @@ export async function readStopTimeRows(
       cells = grown;
     }
     const arrival = values[3] ? parseTime('arrival_time', values[3]) : NO_TIME;
-    const departure = values[4] ? parseTime('departure_time', values[4]) : arrival;
+    const departure = values[4] && values[4] !== values[3] ? parseTime('departure_time', values[4]) : arrival;
     let track = values[7] ? trackIndexes.get(values[7]) : 0;
     if (track === undefined) trackIndexes.set(values[7], (track = trackIndexes.size));
     cells[row + SEQUENCE] = sequence;

@@ -63,15 +63,24 @@ function asHeader(line: string, wanted: readonly string[]): Header | null {
   return countKnown(header) >= 2 ? header : null;
 }
 
+/** As `trim`, but quicker for the great many values that begin and end with a visible ASCII character. */
+function trimmed(cell: string): string {
+  if (cell.length === 0) return cell;
+  const first = cell.charCodeAt(0);
+  const last = cell.charCodeAt(cell.length - 1);
+  return first > 32 && first < 127 && last > 32 && last < 127 ? cell : cell.trim();
+}
+
 function rowReader(table: Table, spec: TableSpec, header: Header, onRow: RowHandler): RowHandler {
   const places = [...spec.required, ...spec.optional].map((name) => header.columns.indexOf(columnKey(name)));
   const values = places.map(() => '');
+  const requiredCount = spec.required.length;
   return (cells, line) => {
     let missing = -1;
     for (let column = places.length - 1; column >= 0; column--) {
       if (places[column] < 0) continue;
-      values[column] = cells[places[column]].trim();
-      if (values[column] === '' && column < spec.required.length) missing = column;
+      const value = (values[column] = trimmed(cells[places[column]]));
+      if (value.length === 0 && column < requiredCount) missing = column;
     }
     if (missing >= 0) {
       const first = cells.find((cell) => cell.trim());

@@ -44,6 +44,15 @@ export class HopMapper {
 
   /** The calls must have no break. Hops that cross the same gaps are the same object. */
   hopsOf(calls: readonly Station[], ownLines: readonly Line[]): Hop[] {
+    // Most trains call at every station of one line, which leaves nothing to choose.
+    const track = ownLines.length === 1 ? trackOf(ownLines[0]) : null;
+    const steps = calls.slice(1).map((to, call) => track?.get(calls[call])?.get(to));
+    if (steps.every((step) => step !== undefined)) return steps.map((step) => this.hopOver([step]));
+    return this.chooseCrossings(calls, ownLines).map((crossings) => this.hopOver(crossings));
+  }
+
+  /** For each hop, so that the whole journey is shortest and changes line least. */
+  private chooseCrossings(calls: readonly Station[], ownLines: readonly Line[]): Crossing[][] {
     let best: Chosen[] = [];
     for (let call = 0; call + 1 < calls.length; call++) {
       for (const choices of this.stretchesOf(calls, call, ownLines)) {
@@ -62,7 +71,7 @@ export class HopMapper {
     for (let step: Chosen | null = maxBy(best, ({ cost }) => -cost); step; step = step.before) {
       crossings[step.call] = crossingsAlong(step.line, step.path).concat(crossings[step.call]);
     }
-    return crossings.map((crossed) => this.hopOver(crossed));
+    return crossings;
   }
 
   /** A hop is one stretch where a line has both its ends, and else one for each gap of the shortest track. */

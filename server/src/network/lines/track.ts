@@ -30,8 +30,10 @@ function disconnect(track: Track, a: Station, b: Station): void {
 /** The hops that could be more than one gap, which takes a fork at one end. Longest first. */
 function doubtfulHops(track: Track): [Station, Station][] {
   const hops: [Station, Station][] = [];
-  const hasOtherWay = (from: Station, to: Station, beside: Set<Station>): boolean =>
-    [...track.get(from)!.keys()].some((next) => next !== to && !beside.has(next));
+  const hasOtherWay = (from: Station, to: Station, beside: Set<Station>): boolean => {
+    for (const next of track.get(from)!.keys()) if (next !== to && !beside.has(next)) return true;
+    return false;
+  };
   for (const [a, neighbours] of track) {
     for (const [b, beside] of neighbours) {
       if (a.index < b.index && (hasOtherWay(a, b, beside) || hasOtherWay(b, a, beside))) hops.push([a, b]);
@@ -92,9 +94,9 @@ export function deriveTrack(callLists: readonly (readonly Station[])[]): Graph<u
     }
   }
   // Each round that changes something makes the track shorter, so this ends.
-  for (let hasChanged = true; hasChanged;) {
-    for (const [a, b] of doubtfulHops(track)) dropIfSkipping(track, a, b);
-    hasChanged = doubtfulHops(track).some(([a, b]) => shortenByMap(track, a, b));
+  for (let doubtful = doubtfulHops(track); doubtful.length > 0; doubtful = doubtfulHops(track)) {
+    for (const [a, b] of doubtful) dropIfSkipping(track, a, b);
+    if (!doubtfulHops(track).some(([a, b]) => shortenByMap(track, a, b))) break;
   }
   return track;
 }
