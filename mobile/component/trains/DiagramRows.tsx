@@ -14,7 +14,7 @@ import type { Marker } from './markers';
 import { Track, type Rail } from './Track';
 import { TrainMarker } from './TrainMarker';
 import type { Lanes } from './useLanes';
-import { longestWordWidth } from './wordWidth';
+import { longestWordWidth, sizeToFit } from './wordWidth';
 
 /** Null where the track ends. */
 export type GapState = 'open' | 'closed' | null;
@@ -67,7 +67,7 @@ function RowFrame({
   );
   return (
     <View className={`min-h-[70px] flex-row pl-gutter pr-gap ${ground}`}>
-      <View className="flex-1 flex-row flex-wrap content-center items-center justify-end">
+      <View className="flex-1 flex-row flex-wrap content-center items-center justify-end gap-x-0.5">
         {children}
         {markers.some(({ way }) => way === 'up') && lane('up')}
       </View>
@@ -120,7 +120,7 @@ export const StationRow = memo(function StationRow({
         className="min-h-touch flex-1 justify-center"
         style={{ minWidth: Math.min(Math.max(needed, spacing.touch), lanes.width) }}
       >
-        <Text size="secondary" weight="bold" capped={needed > lanes.width}>
+        <Text weight="bold" {...sizeToFit(name, lanes.width, lanes.textScale)}>
           {name}
         </Text>
         <View className="flex-row items-center gap-1">

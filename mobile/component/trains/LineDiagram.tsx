@@ -9,7 +9,6 @@ import { Text } from '../common/Text';
 import { BoardMark, GapRow, StationRow, type GapState } from './DiagramRows';
 import { strandsOf } from './lineLayout';
 import { markersByRow, rowKey } from './markers';
-import { TRACK_WIDTH } from './Track';
 import { useLanes } from './useLanes';
 
 interface LineDiagramProps {
@@ -40,20 +39,14 @@ export function LineDiagram(props: LineDiagramProps): ReactElement {
 
   return (
     <View className="-mx-gutter flex-1" onLayout={measureScreen}>
-      <View className="flex-row items-start pb-2.5 pl-gutter pr-gap" style={{ gap: TRACK_WIDTH / 2 }}>
+      <View className="flex-row items-start justify-between gap-3 px-gutter pb-2.5">
         <Text size="secondary" tone="muted" tabular capped>
           {formats.timeWithSeconds(props.fetchedAt)}
         </Text>
-        <Text size="secondary" tone="muted" capped className="flex-1 text-right">
+        <Text size="secondary" tone="muted" capped className="shrink text-center">
           {`↑\u00A0${t('common.towards', { place: line.towards.up[names.language] })}`}
         </Text>
-        <Text
-          size="secondary"
-          tone="muted"
-          capped
-          className="text-right"
-          style={{ width: lanes.isCentred ? '38%' : lanes.width + TRACK_WIDTH / 2 }}
-        >
+        <Text size="secondary" tone="muted" capped className="shrink text-right">
           {`${t('common.towards', { place: line.towards.down[names.language] })}\u00A0↓`}
         </Text>
         <Text aria-hidden size="secondary" className="absolute" onLayout={measureText}>

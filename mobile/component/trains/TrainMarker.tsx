@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFormats } from '@/i18n/useFormats';
 import { useNames } from '@/i18n/useNames';
-import { colors, tileShadow, typeScale } from '@/theme/tokens';
+import { colors, tileShadow } from '@/theme/tokens';
 import { readableOn } from '@/utils/contrast';
 import { spoken } from '@/utils/joinParts';
 import { Text } from '../common/Text';
@@ -13,7 +13,7 @@ import { Tag } from '../common/TypeTag';
 import type { Marker } from './markers';
 import { placeWords, spokenDelay } from './trainWords';
 import type { Lanes } from './useLanes';
-import { longestWordWidth } from './wordWidth';
+import { sizeToFit } from './wordWidth';
 
 const ARROWS = { down: 'M6 1v10M1.5 6.5 6 11l4.5-4.5', up: 'M6 11V1M1.5 5.5 6 1l4.5 4.5' };
 const PADDING_AND_BORDER = 14;
@@ -32,9 +32,6 @@ export function TrainMarker({ marker, lanes, onOpen }: TrainMarkerProps): ReactE
   const lastSeen = lastSeenAt && t('trains.lastSeen', { time: formats.time(lastSeenAt) });
   const color = (!lastSeen && names.serviceType(type)?.color) || colors.faint;
   const destination = names.stationName(marker.destinationId);
-  const fits =
-    longestWordWidth(destination, typeScale.secondary[0] * lanes.textScale) <=
-    lanes.width - PADDING_AND_BORDER;
 
   return (
     <Touchable
@@ -65,8 +62,7 @@ export function TrainMarker({ marker, lanes, onOpen }: TrainMarkerProps): ReactE
         </Svg>
       </View>
       <Text
-        size={fits || lanes.isCentred ? 'secondary' : 'caption'}
-        capped={!fits}
+        {...sizeToFit(destination, lanes.width - PADDING_AND_BORDER, lanes.textScale)}
         weight="bold"
         tone={lastSeen ? 'muted' : 'ink'}
       >

@@ -11,8 +11,6 @@ export interface Lanes {
   width: number;
   textScale: number;
   isNarrow: boolean;
-  /** With large text each lane takes half the screen, and station names stand above the trains. */
-  isCentred: boolean;
 }
 
 interface MeasuredLanes {
@@ -28,13 +26,14 @@ export function useLanes(): MeasuredLanes {
   const [textScale, setTextScale] = useState(window.fontScale);
 
   return useMemo(() => {
+    // With large text each lane takes half the screen, and station names stand above the trains.
     const isCentred = textScale >= LARGE_TEXT_FROM;
     const width = isCentred
       ? Math.floor((screenWidth - spacing.gutter - spacing.gap - TRACK_WIDTH) / 2)
       : Math.round(Math.min(LANE.most, Math.max(LANE.least, screenWidth * LANE.share)));
     // A hidden tab measures as nothing.
     return {
-      lanes: { width, textScale, isCentred, isNarrow: width < LANE.roomy * textScale },
+      lanes: { width, textScale, isNarrow: width < LANE.roomy * textScale },
       measureScreen: ({ nativeEvent: { layout } }) => setScreenWidth((known) => layout.width || known),
       measureText: ({ nativeEvent: { layout } }) =>
         setTextScale((known) => layout.height / typeScale.secondary[1] || known),

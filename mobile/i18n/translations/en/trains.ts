@@ -11,7 +11,7 @@ export const trains = {
   hasBoard: 'Departure board',
   closed: 'Suspended',
   closedBetween: 'Suspended between {{from}} and {{to}}',
-  closedSection: 'Trains are not running on the dotted section.',
+  closedSection: 'No trains on the dotted section',
   details: 'Details',
 
   boundFor: 'for {{place}}',
