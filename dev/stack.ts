@@ -71,7 +71,7 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
   const urlOf = (listening: Pick<Server['api'], 'server'>, address = lanAddress ?? LOOPBACK): string =>
     `http://${address}:${(listening.server.address() as AddressInfo).port}`;
   let server: Server | undefined;
-  let seatTimer: NodeJS.Timeout | undefined;
+  const seatTimer = setInterval(() => server && inTurn(refreshSeats), MINUTE_MS);
 
   async function close(): Promise<void> {
     clearInterval(seatTimer);
@@ -110,7 +110,6 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
   }
 
   clock.setRunning(options.running ?? false);
-  seatTimer = setInterval(() => inTurn(refreshSeats), MINUTE_MS);
   // Apps hear of a move last, so that what they then fetch already fits the new time.
   clock.onChange(() => inTurn(() => refreshSeats().then(runChores).then(gateway.announceClock)));
   return { ...controls, apiUrl: urlOf(server.api), standInUrl: urlOf(standIns), close };

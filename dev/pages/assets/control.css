@@ -35,7 +35,10 @@ button.danger {
   background: var(--bad-soft);
   color: var(--bad);
 }
+/* In a short window it stays in reach. */
 button.wide {
+  position: sticky;
+  bottom: 12px;
   min-height: 52px;
   font-size: 15px;
 }
@@ -64,6 +67,8 @@ select {
 }
 .panel {
   --field: var(--panel-rule);
+  gap: 8px;
+  padding-block: 12px 8px;
 }
 .card.active {
   --field: var(--soft);
@@ -183,7 +188,7 @@ details[open] > summary {
 }
 #outcome {
   position: fixed;
-  inset: auto 16px 16px;
+  inset: 16px 16px auto;
   max-width: 528px;
   margin: auto;
   pointer-events: none;
@@ -223,4 +228,7 @@ details[open] > summary {
   .row {
     gap: 8px;
   }
+}
+html {
+  scroll-padding-bottom: 76px;
 }

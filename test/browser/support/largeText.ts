@@ -24,7 +24,7 @@ export function scaleText(scale: number): void {
   }
 
   function apply(): void {
-    const texts = [...document.querySelectorAll<HTMLElement>('#root *')].filter(holdsText);
+    const texts = [...document.querySelectorAll<HTMLElement>('body *')].filter(holdsText);
     sheet.disabled = true;
     const styles = texts.map(scaledStyle);
     sheet.disabled = false;
@@ -38,7 +38,7 @@ export function scaleText(scale: number): void {
   new MutationObserver(apply).observe(document, {
     childList: true,
     subtree: true,
-    attributeFilter: ['class'],
+    attributeFilter: ['class', 'data-testid'],
   });
   apply();
 }
