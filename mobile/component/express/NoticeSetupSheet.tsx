@@ -53,38 +53,33 @@ export function NoticeSetupSheet({ train, onSaved, onClose }: NoticeSetupSheetPr
       title={t(site ? 'express.setup.title' : 'express.setup.titleWithoutSite')}
       subtitle={form.subject}
       onClose={onClose}
-      footer={
-        <>
-          {full && (
-            <View role="alert" className="items-center pb-2">
-              <IconLine
-                icon="alert-circle"
-                tone="bad"
-                text={t('express.setup.full', { limit: MAX_WATCHES })}
-              />
-            </View>
-          )}
-          <Button
-            label={t(site ? 'express.setup.confirm' : 'common.save')}
-            iconAfter={site ? 'external-link' : undefined}
-            disabled={form.reminderPassed}
-            onPress={() => goOn({ save: true })}
-          />
-          {site && (
-            <Button
-              kind="plain"
-              compact
-              label={t(alreadyWatched ? 'express.setup.skipWatched' : 'express.setup.skip')}
-              onPress={() => goOn({ save: false })}
-            />
-          )}
-        </>
-      }
     >
       <NoticeFields form={form} />
       <Text size="secondary" tone="muted">
         {t('express.setup.setAgain')}
       </Text>
+      {/* Not a fixed footer: with large text, these long labels would leave the fields no room. */}
+      <View className="gap-1">
+        {full && (
+          <View role="alert" className="items-center pb-2">
+            <IconLine icon="alert-circle" tone="bad" text={t('express.setup.full', { limit: MAX_WATCHES })} />
+          </View>
+        )}
+        <Button
+          label={t(site ? 'express.setup.confirm' : 'common.save')}
+          iconAfter={site ? 'external-link' : undefined}
+          disabled={form.reminderPassed}
+          onPress={() => goOn({ save: true })}
+        />
+        {site && (
+          <Button
+            kind="plain"
+            compact
+            label={t(alreadyWatched ? 'express.setup.skipWatched' : 'express.setup.skip')}
+            onPress={() => goOn({ save: false })}
+          />
+        )}
+      </View>
     </Sheet>
   );
 }

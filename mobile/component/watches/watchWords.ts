@@ -14,7 +14,7 @@ export interface WatchWords {
   time: string;
   /** Today · Kogane → Misaki */
   journey: string;
-  /** 0:30 before · today at 8:35. Null without a reminder, and while it is withdrawn. */
+  /** 30 min before · today at 8:35. Null without a reminder, and while it is withdrawn. */
   reminder: string | null;
   spokenLabel: string;
 }
@@ -46,14 +46,6 @@ export function reminderDue(depTime: string, offsetMin: number, { t, formats, no
   return t('watches.reminder.onDate', { date: formats.date(due), time });
 }
 
-/** 0:30 before */
-function leadTime(offsetMin: number, { t, formats }: Wording): string {
-  return t('watches.reminder.before', {
-    offset: `${Math.floor(offsetMin / 60)}:${String(offsetMin % 60).padStart(2, '0')}`,
-    duration: formats.duration(offsetMin),
-  });
-}
-
 export function watchWords(watch: Watch, wording: Wording): WatchWords {
   const { t, formats, names, now } = wording;
   const [cancelled, expired] = [watch.state === 'cancelled', watch.state === 'expired'];
@@ -69,7 +61,10 @@ export function watchWords(watch: Watch, wording: Wording): WatchWords {
     lost: cancelled || (watch.unlisted === true && !expired),
     time,
     journey: dotted(day, trip),
-    reminder: offset === null ? null : dotted(leadTime(offset, wording), when),
+    reminder:
+      offset === null
+        ? null
+        : dotted(t('watches.reminder.before', { duration: formats.duration(offset) }), when),
     spokenLabel: spoken(
       train,
       ...marks.map(({ label }) => label),

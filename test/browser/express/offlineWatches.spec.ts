@@ -36,8 +36,9 @@ test('watches created, edited and deleted offline end right on the server', asyn
   }
 
   await traveller.openWatches();
-  await expect(page.getByText('Offline · changes are sent when you reconnect')).toBeVisible();
-  await expect(traveller.watches).toHaveText([/Minamo 11.*Waiting to sync.*0:10 before · today at 8:55/]);
+  await expect(page.getByText('Offline · changes will sync later')).toBeVisible();
+  await expect(traveller.watches).toHaveText([/Minamo 11.*Waiting to sync.*10 min before · today at 8:55/]);
+  await phone.expectAccessible();
 
   await phone.setAirplaneMode(false);
   await expect(traveller.watches).toHaveText([/Minamo 11.*Active/]);

@@ -30,7 +30,6 @@ test.describe('on a railway with nothing but a timetable', () => {
     await page.getByRole('tab', { name: 'Express' }).click();
     await expect(page.getByText('No limited expresses here')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Plan a journey' })).toBeVisible();
-    await phone.screenshot('express-none');
 
     await page.getByRole('tab', { name: 'More' }).click();
     await page.getByRole('button', { name: 'Rail info' }).click();

@@ -63,6 +63,7 @@ test('P4: the rider can go on without notices, and the link says nothing of the 
 });
 
 test('a reminder whose time has passed blocks saving, also when it passes with the sheet open', async ({
+  phone,
   stack,
   traveller,
 }) => {
@@ -71,6 +72,7 @@ test('a reminder whose time has passed blocks saving, also when it passes with t
   await traveller.setUpNotices('Minamo 11', { reminder: '1:00' });
   await expect(message).toBeVisible();
   await expect(traveller.confirm).toBeDisabled();
+  await phone.expectAccessible();
 
   await traveller.pickReminder('0:50');
   await expect(traveller.sheet).toContainText('Reminder today at 8:15');
@@ -220,7 +222,7 @@ test.describe('on a phone in another zone', () => {
       .toMatchObject([{ date: TODAY, depTime: '2027-01-08T00:10:00+09:00' }]);
     await traveller.openWatches();
     await expect(traveller.watches).toHaveText([
-      /0:10Tomorrow · Kogane → Takamine.*0:20 before · today at 23:50/,
+      /0:10Tomorrow · Kogane → Takamine.*20 min before · today at 23:50/,
     ]);
 
     await stack.clock.set(tokyoTime('23:50'));

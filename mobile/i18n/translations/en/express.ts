@@ -42,7 +42,7 @@ export const express = {
     premium: 'Premium',
     times: 'departs {{departure}}, arrives {{arrival}}',
     leavesOn: 'Leaves on {{date}}',
-    crossesSuspension: 'Runs through a suspended section, and may be cancelled.',
+    crossesSuspension: 'Runs through a suspended section',
     watched: 'In my watches',
     buy: 'Buy',
     buySpoken: 'Buy {{train}}',

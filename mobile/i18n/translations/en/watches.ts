@@ -1,7 +1,7 @@
 export const watches = {
   title: 'My express watches',
   next: 'Next watched train',
-  offline: 'Offline · changes are sent when you reconnect',
+  offline: 'Offline · changes will sync later',
   footnote: 'A watch is not a ticket.\nExpired watches are removed after {{days}} days.',
   empty: {
     title: 'No trains watched yet',
@@ -34,7 +34,7 @@ export const watches = {
     hourUnit: 'h',
     minuteUnit: 'min',
     due: 'Reminder {{when}}',
-    before: '{{offset}} before',
+    before: '{{duration}} before',
     today: 'today at {{time}}',
     tomorrow: 'tomorrow at {{time}}',
     onDate: '{{date}} at {{time}}',

@@ -44,7 +44,7 @@ export const express: typeof english = {
     premium: 'プレミアム',
     times: '{{departure}}発、{{arrival}}着',
     leavesOn: '{{date}}に発車',
-    crossesSuspension: '運転見合わせ区間を通るため、運休となる場合があります。',
+    crossesSuspension: '運転見合わせ区間を通る列車です',
     watched: '登録済み',
     buy: '購入',
     buySpoken: '{{train}}を購入',

@@ -3,7 +3,7 @@ import type { watches as english } from '../en/watches';
 export const watches: typeof english = {
   title: '登録した特急',
   next: '次に乗る特急',
-  offline: 'オフライン · 変更は接続後に送信されます',
+  offline: 'オフライン · 変更は接続後に送信',
   footnote: '登録だけでは特急券は予約されません。\n終了した列車は{{days}}日後に削除されます。',
   empty: {
     title: '登録した特急はありません',
