@@ -18,6 +18,7 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { failureOf, type ApiFailure } from './apiFailure';
 import { request } from './request';
 import { serverNow } from './serverClock';
+import type { AppDispatch } from './store';
 
 export interface Fetched<T> {
   value: T;
@@ -27,7 +28,8 @@ export interface Fetched<T> {
 
 export type PublicRead = BaseQueryFn<{ url: string; params?: object }, unknown, ApiFailure>;
 
-const publicRead: PublicRead = async (call, { dispatch }) => {
+const publicRead: PublicRead = async (call, store) => {
+  const dispatch: AppDispatch = store.dispatch;
   try {
     const { data } = await dispatch(request(call));
     return { data: { value: data, fetchedAt: dispatch(serverNow()) } };

@@ -83,5 +83,3 @@ export const { writeSettled } = outboxSlice.actions;
 
 export const selectOutbox = (state: RootState): QueuedWrite[] => state.rider.outbox.writes;
 export const selectChangeCount = (state: RootState): number => state.rider.outbox.changeCount;
-export const selectSubscriptionsUnsynced = (state: RootState): boolean =>
-  selectOutbox(state).some(({ kind }) => kind === 'saveSubscriptions');

@@ -14,7 +14,7 @@ import { subscriptionsSlice } from './subscriptionsSlice';
 import { watchesSlice } from './watchesSlice';
 
 /** All that cannot be fetched again. It is stored as one record, which a kill cannot leave half written. */
-export const riderReducer = combineSlices(
+const riderReducer = combineSlices(
   deviceSlice,
   preferencesSlice,
   subscriptionsSlice,

@@ -17,7 +17,7 @@ export interface Watch extends StoredWatch {
 type Boarding = Pick<ExpressWatch, 'trainNo' | 'date' | 'depStationId'>;
 
 /** A device has one watch for each train, date and boarding station. */
-export function isSameBoarding(a: Boarding, b: Boarding): boolean {
+function isSameBoarding(a: Boarding, b: Boarding): boolean {
   return a.trainNo === b.trainNo && a.date === b.date && a.depStationId === b.depStationId;
 }
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@noriba/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toggleFavorite } from '@/services/actions/favorites';
 import { toggleFrequent } from '@/services/actions/frequent';
 import { setLineAlert } from '@/services/actions/subscriptions';
@@ -6,6 +7,7 @@ import { saveWatch } from '@/services/actions/watches';
 import { journeySearched, stationUsed } from '@/store/recentsSlice';
 import { at, expressTrains } from './fakeServer/fixtures';
 import { launch } from './support/launch';
+import { setAppState } from './support/os/phone';
 import { after, renderApp } from './support/renderApp';
 
 const TRIP = { from: 'sakuradai', to: 'takamine' };
@@ -79,6 +81,20 @@ test('the Notice Setup sheet renders over the results', async () => {
   await after(() => fireEvent.press(screen.getByLabelText('Buy Minamo 11')));
   expect(screen.getByText('Before you buy')).toBeOnTheScreen();
   expect(screen.getByText(/today at 8:35/)).toBeOnTheScreen();
+});
+
+test('the screens poll while they are in view, and make no call in the background', async () => {
+  const { navigation, server } = await renderWellUsedApp();
+  async function callsInAMinute() {
+    server.calls = [];
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+    return server.calls.map(({ path }) => path);
+  }
+
+  await after(() => navigation.navigate('Trains'));
+  expect(await callsInAMinute()).toContain('/positions');
+  await after(() => setAppState('background'));
+  expect(await callsInAMinute()).toEqual([]);
 });
 
 test('no screen is missing from the list above', async () => {

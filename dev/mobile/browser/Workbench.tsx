@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 export function Workbench({ standInUrl }: { standInUrl: string }): ReactElement {
   return (
     <main className="box-border flex h-screen flex-1 items-center justify-center gap-10 bg-border p-4">
-      <div className="box-border h-full max-h-[864px] shrink-0 overflow-hidden rounded-[38px] border-[10px] border-solid border-ink bg-ink shadow-2xl">
+      <div
+        className="box-border h-full max-h-[864px] shrink-0 overflow-hidden border-[10px] border-solid border-ink bg-ink shadow-2xl"
+        style={{ borderRadius: 38 }}
+      >
         <iframe
           title="Noriba"
           src={window.location.href}

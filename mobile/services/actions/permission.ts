@@ -1,4 +1,4 @@
-import { permissionRead, selectDevice, selectPermission } from '@/store/deviceSlice';
+import { permissionRead, selectPermission } from '@/store/deviceSlice';
 import { selectSubscribedLineIds } from '@/store/subscriptionsSlice';
 import { selectNextWatch } from '@/store/watchesSlice';
 import type { AppThunk } from '../store';

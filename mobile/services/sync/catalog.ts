@@ -1,4 +1,4 @@
-import type { Catalog } from '@noriba/contract';
+import { MINUTE_MS, type Catalog } from '@noriba/contract';
 import { catalogDownloaded, selectCatalog } from '@/store/catalogSlice';
 import { ALL_TAGS, api } from '../endpoints';
 import { request } from '../request';
@@ -11,6 +11,8 @@ export function refreshCatalog(): AppThunk<Promise<void>> {
       request<Catalog>({
         url: '/network',
         headers: { 'If-None-Match': `W/"${selectCatalog(getState()).version}"` },
+        // Nobody waits for this, and a download cut short on a slow line would be paid for again.
+        timeout: MINUTE_MS,
         validateStatus: (status) => status === 200 || status === 304,
       }),
     ).catch(() => null);

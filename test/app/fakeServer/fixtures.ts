@@ -22,7 +22,7 @@ export const at = (time: string) => `${TODAY}T${time}:00+09:00`;
 export const NOW = Date.parse(at('08:10'));
 
 export const lineOf = (id: string) => catalog.lines.find((line) => line.id === id)!;
-export const stationOf = (id: string) =>
+const stationOf = (id: string) =>
   [...catalog.stations, ...catalog.busStops].find((station) => station.id === id)!;
 
 const inMinutes = (minutes: number) => new Date(NOW + minutes * MINUTE_MS).toISOString();

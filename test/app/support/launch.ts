@@ -28,8 +28,6 @@ export async function launchWith(services: Services) {
   };
 }
 
-export type RunningApp = Awaited<ReturnType<typeof launchWith>>;
-
 /** The app without its screens, on the fake server, with a rider who answers the permission prompt. */
 export async function launch({ server = new FakeServer(), clockErrorMs = 0, riderAllows = true } = {}) {
   const services = await createLocalServices(server, clockErrorMs);
