@@ -43,10 +43,10 @@ export function LineDiagram(props: LineDiagramProps): ReactElement {
         <Text size="secondary" tone="muted" tabular capped>
           {formats.timeWithSeconds(props.fetchedAt)}
         </Text>
-        <Text size="secondary" tone="muted" capped className="shrink text-center">
+        <Text size="secondary" tone="muted" capped className="min-w-[28%] shrink text-center">
           {`↑\u00A0${t('common.towards', { place: line.towards.up[names.language] })}`}
         </Text>
-        <Text size="secondary" tone="muted" capped className="shrink text-right">
+        <Text size="secondary" tone="muted" capped className="min-w-[28%] shrink text-right">
           {`${t('common.towards', { place: line.towards.down[names.language] })}\u00A0↓`}
         </Text>
         <Text aria-hidden size="secondary" className="absolute" onLayout={measureText}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWording } from '@/i18n/useWording';
 import type { ColorName } from '@/theme/tokens';
-import { dotted, spoken } from '@/utils/joinParts';
+import { spoken } from '@/utils/joinParts';
 import { Picture } from '../common/art/Picture';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -103,9 +103,14 @@ function NextStopPanel({ train }: Props): ReactElement {
             size={15}
             tone={isFresh ? 'brand' : 'panel-muted'}
           />
-          <Text size="secondary" tone={isFresh ? 'white' : 'panel-muted'} className="flex-1">
-            {dotted(place, seen)}
-          </Text>
+          <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+            <Text size="secondary" tone={isFresh ? 'white' : 'panel-muted'} className="max-w-full">
+              {place}
+            </Text>
+            <Text size="secondary" tone="panel-muted">
+              {seen}
+            </Text>
+          </View>
         </View>
       </Spoken>
     </Panel>

@@ -1,4 +1,5 @@
 import type { Network, Run, Station } from '../../network';
+import { nearest } from './nearest';
 import type { TripMatch } from './types';
 
 export function stationOfStop(network: Network, stopId: string | null | undefined): Station | null {
@@ -32,10 +33,13 @@ interface CallClues {
 }
 
 function callsWithSequence({ run, part }: TripMatch, sequence: number | null): number[] {
-  return (part ? [part] : run.parts).flatMap(({ firstCall, sequences }) => {
-    const index = Array.prototype.indexOf.call(sequences, sequence);
-    return index < 0 ? [] : [firstCall + index];
-  });
+  const calls = [];
+  for (const { firstCall, sequences } of part ? [part] : run.parts) {
+    for (let index = 0; index < sequences.length; index++) {
+      if (sequences[index] === sequence) calls.push(firstCall + index);
+    }
+  }
+  return calls;
 }
 
 function callsAt({ pattern }: Run, station: Station): number[] {
@@ -61,6 +65,5 @@ export function findCall(match: TripMatch, { station, sequence, from, seconds }:
     if (calls.some(fits)) calls = calls.filter(fits);
   }
   if (seconds === null) return calls[0];
-  const distance = (call: number): number => Math.abs(departureSeconds(match.run, call) - seconds);
-  return calls.reduce((best, call) => (distance(call) < distance(best) ? call : best));
+  return nearest(calls, (call) => Math.abs(departureSeconds(match.run, call) - seconds));
 }

@@ -3,6 +3,7 @@ import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { groupBy, instantOf, type Day, type Instant, type Network, type Run } from '../../network';
 import { arrivalSeconds, callRange, departureSeconds, stationOfStop } from './calls';
 import { dayOfField, given, secondsOfField } from './fields';
+import { nearest } from './nearest';
 import type { TripHints, TripMatch } from './types';
 
 type Descriptor = transit_realtime.ITripDescriptor;
@@ -22,25 +23,22 @@ function distanceFrom({ calendar }: Network, match: TripMatch, moment: Instant):
 }
 
 /** Feeds write a start after midnight both as 24:10 and as 00:10. */
-function startDifference(match: TripMatch, startSeconds: number): number {
-  const apart = Math.abs(departureSeconds(match.run, callRange(match)[0]) - startSeconds) % DAY_SECONDS;
+function startDifference(run: Run, firstCall: number, startSeconds: number): number {
+  const apart = Math.abs(departureSeconds(run, firstCall) - startSeconds) % DAY_SECONDS;
   return Math.min(apart, DAY_SECONDS - apart) * SECOND_MS;
 }
 
-function least(matches: readonly TripMatch[], measure: (match: TripMatch) => number): TripMatch | null {
-  return matches.reduce<TripMatch | null>((a, b) => (a && measure(a) <= measure(b) ? a : b), null);
+/** The departures of a frequency-based trip differ in nothing but their start. */
+function departureMeant(runs: readonly Run[], trip: Descriptor): Run | undefined {
+  const start = secondsOfField(trip.startTime);
+  return start === null ? undefined : nearest(runs, (run) => startDifference(run, 0, start));
 }
 
 function matchOnDay(network: Network, runs: readonly Run[], trip: Descriptor, day: Day): TripMatch | null {
+  const running = runs.filter((run) => network.calendar.runsOn(run.service, day));
+  const run = running.length > 1 ? departureMeant(running, trip) : running.at(0);
   const tripId = trip.tripId?.trim();
-  const matches = runs
-    .filter((run) => network.calendar.runsOn(run.service, day))
-    .map((run) => ({ run, day, part: run.parts.find((part) => part.tripId === tripId) ?? null }));
-  if (matches.length < 2) return matches[0] ?? null;
-
-  // The departures of a frequency-based trip differ in nothing but their start.
-  const start = secondsOfField(trip.startTime);
-  return start === null ? null : least(matches, (match) => startDifference(match, start));
+  return run ? { run, day, part: run.parts.find((part) => part.tripId === tripId) ?? null } : null;
 }
 
 function matchAmong(
@@ -66,10 +64,8 @@ function matchAmong(
     const eve = nearOn(day - 1);
     if (eve && departureSeconds(eve.run, callRange(eve)[0]) >= DAY_SECONDS) candidates.push(eve);
   }
-  return least(
-    candidates.filter((match) => match !== null),
-    distance,
-  );
+  const found = candidates.filter((match) => match !== null);
+  return found.length > 0 ? nearest(found, distance) : null;
 }
 
 /** A label may equal a train number by chance, so the rest of the entity must not speak against it. */
@@ -77,7 +73,7 @@ function isPlausible(network: Network, match: TripMatch, trip: Descriptor, hints
   const start = secondsOfField(trip.startTime);
   const startsThen =
     start === null ||
-    match.run.parts.some((part) => startDifference({ ...match, part }, start) <= START_TOLERANCE_MS);
+    match.run.parts.some((part) => startDifference(match.run, part.firstCall, start) <= START_TOLERANCE_MS);
   const stations = (hints.stopIds ?? []).flatMap((stopId) => stationOfStop(network, stopId) ?? []);
   const served = stations.filter((station) => match.run.pattern.stations.includes(station.index));
   return startsThen && served.length * 2 >= stations.length;

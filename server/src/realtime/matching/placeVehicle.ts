@@ -1,4 +1,5 @@
 import { metersBetween, type Instant } from '../../network';
+import { nearest } from './nearest';
 import { metersFromStep, trackOf, type Step } from './track';
 import type { Place, VehicleReport } from './types';
 
@@ -32,7 +33,7 @@ function expectedStep(steps: readonly Step[], calls: Expectations, moment: Insta
     const duration = calls[hop + 1].expectedArrival - left;
     return Math.max(left + startShare * duration - moment, moment - (left + endShare * duration));
   };
-  return steps.reduce((best, step) => (distance(step) < distance(best) ? step : best));
+  return nearest(steps, distance);
 }
 
 function nearestSteps(steps: readonly Step[], point: VehicleReport['point']): Step[] {
@@ -82,9 +83,9 @@ export function placeVehicle(report: VehicleReport, calls: Expectations): Place 
   // The next stop narrows the search, unless the coordinates lie nowhere near the way to it.
   const possible = approach ? stepsLeadingTo(approach, track, report) : [];
   for (const steps of [possible, track]) {
-    const nearest = nearestSteps(steps, point);
-    if (nearest.length === 0) continue;
-    const step = expectedStep(nearest, calls, observedAt);
+    const near = nearestSteps(steps, point);
+    if (near.length === 0) continue;
+    const step = expectedStep(near, calls, observedAt);
     return approach && status ? within(step) : settle(step, track, report);
   }
   if (!approach) return null;
