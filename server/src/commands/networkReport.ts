@@ -27,7 +27,7 @@ function describeExpress({ runs, express }: Network): string {
     return names.en.replace(/ \S*\d\S*$/, '') + marks;
   });
   const reservation = express.reservationUrl ? '' : '; no reservationUrl, so riders get no link to buy';
-  return `${[...new Set(labels)].join(', ')}; searchable ${express.windowDays} days ahead${reservation}`;
+  return `${[...new Set(labels)].sort().join(', ')}; searchable ${express.windowDays} days ahead${reservation}`;
 }
 
 function summarize(network: Network): string[] {

@@ -1,4 +1,5 @@
 import { Refusal } from '../http';
+import { entryOf } from './collections';
 import { dateOfDay, instantOf } from './days';
 import type { Instant, Line, Network, Station } from './types';
 
@@ -30,8 +31,7 @@ function lastArrivalOf({ calendar, runs }: Network): Instant {
 
 /** Refuses an instant after the timetable's last train, where "no trains" would be untrue. */
 export function requireTimetable(network: Network, instant: Instant): void {
-  if (!timetableEnds.has(network)) timetableEnds.set(network, lastArrivalOf(network));
-  if (instant <= timetableEnds.get(network)!) return;
+  if (instant <= entryOf(timetableEnds, network, () => lastArrivalOf(network))) return;
   const date = new Date(dateOfDay(network.calendar.lastDay));
   const spelled = (locale: string): string =>
     date.toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });

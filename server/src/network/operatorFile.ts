@@ -41,7 +41,7 @@ function parseJson(text: string): unknown {
     const [, cause, position] = /^(.*) in JSON at position (\d+)/.exec(messageOf(error)) ?? [];
     const line = text.slice(0, Number(position)).split(/\r\n?|\n/).length;
     const place = position ? placeOf(OPERATOR_FILE, line) : OPERATOR_FILE;
-    throw new NetworkError(place, `it is not valid JSON (${cause ?? messageOf(error)})`);
+    throw new NetworkError(place, `it is not valid JSON (${cause ?? messageOf(error).replace(/\s+/g, ' ')})`);
   }
 }
 

@@ -1,10 +1,11 @@
 import { FACILITIES, LINK_KINDS, type Localized } from '@noriba/contract';
+import { textSchema } from '@noriba/contract/schemas';
 import { z } from 'zod';
 
 export const FEED_ROLES = ['own', 'partner', 'bus'] as const;
 const PLACEHOLDERS = ['{trainNo}', '{date}', '{dep}', '{arr}', '{lang}'];
 
-const id = z.string().min(1).max(200);
+const id = textSchema(200).trim().min(1);
 const routeIds = z.array(id).describe("route_ids; those of another company's feed with that feed's prefix");
 
 function localized(text: z.ZodString): z.ZodType<Localized, string | Localized> {
@@ -15,7 +16,7 @@ function localized(text: z.ZodString): z.ZodType<Localized, string | Localized> 
     .transform((given) => (typeof given === 'string' ? { en: given, ja: given } : given));
 }
 
-const name = localized(z.string().trim().min(1).max(200));
+const name = localized(id);
 const color = z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'expected a colour such as "#1565C0"');
 const address = z
   .string()
@@ -25,10 +26,7 @@ const address = z
 const feed = z.strictObject({
   file: id.describe('A GTFS zip in this folder'),
   role: z.enum(FEED_ROLES).describe("own: the operator's; partner: another railway's; bus: a bus company's"),
-  prefix: z
-    .string()
-    .min(1)
-    .max(40)
+  prefix: textSchema(40)
     .optional()
     .describe('Put before each id of a partner or bus feed. By default "metro:" for metro.zip'),
   name: name.optional().describe("The company. By default the feed's agency_name"),

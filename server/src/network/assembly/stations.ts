@@ -47,6 +47,7 @@ function findTwins(
   listed: ReadonlySet<FeedStop>,
 ): Map<FeedStop, FeedStop> {
   const twins = new Map<FeedStop, FeedStop>();
+  const membersOf = new Map<FeedStop, FeedStop[]>();
   const kept = new Set(listed);
   let following: Map<FeedStop, Set<FeedStop>> | undefined;
   const areConsecutive = (a: FeedStop, b: FeedStop): boolean => {
@@ -60,13 +61,15 @@ function findTwins(
       for (const stop of calls.stops) if (!stop.parent) loose.add(stop);
     }
     for (const namesakes of groupBy(loose, (stop) => stop.names.ja).values()) {
+      if (namesakes.length === 1) continue;
       const rank = (stop: FeedStop): number => Number(kept.has(stop) || twins.has(stop));
       const [first, ...others] = namesakes.sort((a, b) => rank(b) - rank(a) || (a.id < b.id ? -1 : 1));
       const station = twins.get(first) ?? first;
       for (const stop of others) {
         if (rank(stop) || metersBetween(station, stop) > TWIN_METERS) continue;
-        const members = [station, ...[...twins].filter(([, to]) => to === station).map(([from]) => from)];
+        const members = entryOf(membersOf, station, () => [station]);
         if (members.some((member) => areConsecutive(member, stop))) continue;
+        members.push(stop);
         twins.set(stop, station);
         kept.add(station);
       }

@@ -57,14 +57,24 @@ function meets({ run, departure }: RunSource, next: RunSource): boolean {
   return isLater && mode === run.pattern.mode && stations[0] === run.pattern.stations.at(-1);
 }
 
+function firstLeavingFrom(block: readonly RunSource[], seconds: number): number {
+  let [low, high] = [0, block.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (block[middle].departure < seconds) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** On each date, only the vehicle's very next run counts. `block` is by departure. */
 function nextInBlock(source: RunSource, block: readonly RunSource[]): RunSource[] {
   const found: RunSource[] = [];
   const arrival = arrivalOf(source.run);
   const { company } = source.legs[0].course.owner;
   let open = source.days;
-  for (const next of block) {
-    if (next.departure < arrival) continue;
+  for (let place = firstLeavingFrom(block, arrival); place < block.length; place++) {
+    const next = block[place];
     if (next.departure > arrival + MAX_WAIT_SECONDS || !open) break;
     if (next === source || next.legs[0].course.owner.company !== company || !(open & next.days)) continue;
     open &= ~next.days;

@@ -78,7 +78,7 @@ export function createRowSplitter(
     nextLine: () => line,
     push(text): void {
       if (unfinished || text.includes('"')) takeQuoted(unfinished + text, false);
-      else if (/^(\r\n?|\n)$/.test(text)) line += 1;
+      else if (!text.trim()) line += text.split(LINE_END).length - 1;
       else format.parseRows(text, takeRow);
     },
     end(): void {

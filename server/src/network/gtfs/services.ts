@@ -14,13 +14,19 @@ const REMOVED = 2;
 
 export interface Services {
   originDay: Day;
-  daysById: Map<string, DaySet>;
+  /** A service's dates, for a trip that names it. */
+  use(id: string): DaySet | undefined;
+  /** Reports the ids that only calendar_dates.txt has, which may be misspellings of others. */
+  setAsideUnused(): void;
 }
 
 interface ServiceRows {
   weekly: { first: Day; last: Day; weekdays: boolean[] }[];
   added: Day[];
   removed: Day[];
+  /** Its first line in calendar_dates.txt, until something else names it. */
+  strayLine: number | null;
+  days?: DaySet;
 }
 
 function toDaySet({ weekly, added, removed }: ServiceRows, originDay: Day): DaySet {
@@ -43,8 +49,8 @@ function toDaySet({ weekly, added, removed }: ServiceRows, originDay: Day): DayS
 
 export async function readServices(source: FeedSource): Promise<Services> {
   const services = new Map<string, ServiceRows>();
-  const rowsOf = (id: string): ServiceRows =>
-    entryOf(services, id, () => ({ weekly: [], added: [], removed: [] }));
+  const rowsOf = (id: string, strayLine: number | null): ServiceRows =>
+    entryOf(services, id, () => ({ weekly: [], added: [], removed: [], strayLine, days: undefined }));
   let originDay = LATEST_DAY;
 
   const calendar = openTable(source, {
@@ -57,12 +63,13 @@ export async function readServices(source: FeedSource): Promise<Services> {
     const first = Math.max(parseDate('start_date', start), EARLIEST_DAY);
     const last = Math.min(parseDate('end_date', end), LATEST_DAY);
     const weekdays = flags.map((flag, index) => parseFlag(WEEKDAYS[index], flag));
-    const { weekly } = rowsOf(id);
+    const { weekly } = rowsOf(id, null);
     if (!weekdays.includes(true)) return;
     weekly.push({ first, last, weekdays });
     originDay = Math.min(originDay, first);
   });
 
+  let current: { id: string; rows: ServiceRows } | undefined;
   const dayByText = new Map<string, Day>();
   const dates = openTable(source, {
     name: 'calendar_dates.txt',
@@ -77,9 +84,23 @@ export async function readServices(source: FeedSource): Promise<Services> {
     }
     if (day < EARLIEST_DAY || day > LATEST_DAY)
       return dates.setAside(line, 'the date is not in this century', date);
-    rowsOf(id)[exception === ADDED ? 'added' : 'removed'].push(day);
+    if (current?.id !== id) current = { id, rows: rowsOf(id, line) };
+    (exception === ADDED ? current.rows.added : current.rows.removed).push(day);
     originDay = Math.min(originDay, day);
   });
 
-  return { originDay, daysById: new Map([...services].map(([id, rows]) => [id, toDaySet(rows, originDay)])) };
+  return {
+    originDay,
+    use(id): DaySet | undefined {
+      const rows = services.get(id);
+      if (!rows) return undefined;
+      rows.strayLine = null;
+      return (rows.days ??= toDaySet(rows, originDay));
+    },
+    setAsideUnused(): void {
+      for (const [id, { strayLine }] of services) {
+        if (strayLine) dates.setAside(strayLine, 'no trip has its service_id', id);
+      }
+    },
+  };
 }

@@ -42,6 +42,7 @@ export async function readStops(source: FeedSource, translate: Translate): Promi
     const kind = locationType ? parseInteger('location_type', locationType, 4) : 0;
     if (kind === ENTRANCE || kind === PATHWAY_NODE) return;
     if (rows.has(id)) return table.setAside(line, 'the stop_id is already taken', id);
+    if (!name && !parentId) table.setAside(line, 'the stop has no stop_name, so riders see its id', id);
     const { names, kana } = translate('stop_name', id, name || id);
     const place = { lat: parseDegrees('stop_lat', lat, 90), lon: parseDegrees('stop_lon', lon, 180) };
     const stop = { index: -1, id, names, kana, code, ...place, platform: platform || null, parent: null };

@@ -39,7 +39,8 @@ interface Header {
 
 function decode(block: Buffer, file: string, firstLine: number): string {
   try {
-    return utf8.decode(block);
+    // Fixed-width exports pad with NUL, which PostgreSQL can't store.
+    return utf8.decode(block).replaceAll('\0', '');
   } catch {
     const linesBefore = block.toString().split('\uFFFD')[0].split(LINE_END).length - 1;
     const cause = 'the file is not UTF-8, which GTFS requires; save it as UTF-8';

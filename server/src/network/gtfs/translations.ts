@@ -24,6 +24,10 @@ function scriptOf(language: string): Script | null {
   return ['hrkt', 'hira', 'kana'].includes(variant) ? 'kana' : 'ja';
 }
 
+function onOneLine(name: string): string {
+  return name.replace(/[\p{Cc} \u00A0]{2,}|[\p{Cc}\u00A0]/gu, ' ');
+}
+
 function romanize(kana: string): string {
   const romaji = toRomaji(kana.normalize('NFKC').replaceAll('・', ' '));
   return romaji.replace(/(?<=^|[\s(])[a-z]/g, (initial) => initial.toUpperCase());
@@ -59,6 +63,6 @@ export async function readTranslations(source: FeedSource): Promise<Translate> {
     const isJapanese = JAPANESE.test(text);
     const kana = found.kana ?? (isJapanese && isKana(text) ? text : null);
     const en = found.en ?? (isJapanese && kana ? romanize(kana) : text);
-    return { names: { en, ja: found.ja ?? text }, kana };
+    return { names: { en: onOneLine(en), ja: onOneLine(found.ja ?? text) }, kana };
   };
 }

@@ -4,7 +4,7 @@ import { MAX_STOP_TIMES, TOO_MANY_STOP_TIMES } from './limits';
 import type { Services } from './services';
 import { openTable, type FeedSource } from './table';
 import type { CallList, FeedRoute, FeedTrip, RowsById } from './types';
-import { parseFlag, parseInteger, parseTime, ValueError } from './values';
+import { parseFlag, parseInteger, parseTime, plainDigits, ValueError } from './values';
 
 const NO_CALLS: CallList = { stops: [], access: [], sequences: [], platforms: [] };
 
@@ -35,7 +35,7 @@ export async function readTrips(
   await table.read(([id, routeId, serviceId, number, direction, blockId], line) => {
     if (byId.has(id)) return table.setAside(line, 'the trip_id is already taken', id);
     const route = routes.get(routeId);
-    const days = services.daysById.get(serviceId);
+    const days = services.use(serviceId);
     if (route === null) return void byId.set(id, null);
     if (!route) return leaveOut(id, line, 'its route_id is not in routes.txt', routeId);
     if (days === undefined) return leaveOut(id, line, 'its service_id is in no calendar', serviceId);
@@ -46,7 +46,7 @@ export async function readTrips(
       line,
       route,
       days,
-      number: number || null,
+      number: number ? plainDigits(number) : null,
       directionId: direction ? Number(parseFlag('direction_id', direction)) : null,
       blockId: blockId || null,
       calls: NO_CALLS,
@@ -57,6 +57,7 @@ export async function readTrips(
     byId.set(id, trip);
     list.push(trip);
   });
+  services.setAsideUnused();
   return { byId, list, setAside: (trip, cause) => leaveOut(trip.id, trip.line, cause, trip.id) };
 }
 

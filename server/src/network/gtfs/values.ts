@@ -8,7 +8,7 @@ export class ValueError extends Error {}
 const ZERO = 48;
 const COLON = 58;
 const TIME = /^(\d{1,3}):([0-5]?\d)(?::([0-5]?\d)(?:\.0+)?)?(?:\s*([ap])\.?m\.?)?$/i;
-const DATE = /^(\d{4})(?:(\d\d)(\d\d)(?:\.0+)?|[-/.年](\d\d?)[-/.月](\d\d?)日?(?:[ T]0?0:00(?::00)?)?)$/;
+const DATE = /^(\d{4})(?:(\d\d)(\d\d)|[-/.年](\d\d?)[-/.月](\d\d?)日?(?:[ T]0?0:00(?::00)?)?)$/;
 
 function unreadable(column: string, text: string, expected: string): ValueError {
   return new ValueError(`${column} is ${quoted(text)}; write ${expected}`);
@@ -25,12 +25,20 @@ function digitsOf(text: string, from: number, to: number): number {
   return value;
 }
 
-/** Also reads `3.0`, which is how data frames save a column that has gaps. */
+/**
+ * In plain digits, from full-width ones, `3.0` or `3E+00`, which is how spreadsheets and data frames save a
+ * whole number. `1.000` is left alone, since it may be a thousand.
+ */
+export function plainDigits(text: string): string {
+  const narrow = text.normalize('NFKC');
+  return /^\d+(\.00?|(\.\d+)?E\+\d\d)$/i.test(narrow) ? String(Number(narrow)) : narrow;
+}
+
 export function parseInteger(column: string, text: string, max = 2 ** 31 - 1): number {
   let value = digitsOf(text, 0, text.length);
-  if (Number.isNaN(value) && /^\d+\.00?$/.test(text)) value = Number(text);
+  if (Number.isNaN(value) && /^\d+$/.test(plainDigits(text))) value = Number(plainDigits(text));
   if (value <= max) return value;
-  throw unreadable(column, text, `a whole number from 0 to ${max}`);
+  throw unreadable(column, text, value > max ? `a number up to ${max}` : 'a whole number in plain digits');
 }
 
 /** Seconds from the service day's start. */
@@ -43,7 +51,7 @@ export function parseTime(column: string, text: string): number {
     if (hours >= 0 && minutes < 60 && seconds < 60) return hours * 3600 + minutes * 60 + seconds;
   }
 
-  const [, hour, minutes, seconds = 0, half] = TIME.exec(text) ?? [];
+  const [, hour, minutes, seconds = 0, half] = TIME.exec(plainDigits(text)) ?? [];
   if (!hour || (half && Number(hour) > 12)) {
     throw unreadable(column, text, 'a time such as 05:39:00, or 24:10:00 after midnight');
   }
@@ -53,22 +61,23 @@ export function parseTime(column: string, text: string): number {
 
 /** Only with the year first: 01/02/2027 could be in January or in February. */
 export function parseDate(column: string, text: string): Day {
-  const [year, month, day] = (DATE.exec(text) ?? []).slice(1).filter(Boolean).map(Number);
+  const [year, month, day] = (DATE.exec(plainDigits(text)) ?? []).slice(1).filter(Boolean).map(Number);
   const date = new Date(Date.UTC(year, month - 1, day));
   if (date.getUTCMonth() === month - 1 && date.getUTCDate() === day) return date.getTime() / DAY_MS;
   throw unreadable(column, text, 'a date as year, month and day, such as 20270107 or 2027-01-07');
 }
 
 export function parseFlag(column: string, text: string): boolean {
-  if (/^(1(\.00?)?|true|yes)$/i.test(text)) return true;
-  if (/^(0(\.00?)?|false|no|)$/i.test(text)) return false;
+  const flag = text === '0' || text === '1' ? text : plainDigits(text).toLowerCase();
+  if (['1', 'true', 'yes'].includes(flag)) return true;
+  if (['0', 'false', 'no', ''].includes(flag)) return false;
   throw unreadable(column, text, '1 or 0');
 }
 
 /** NaN where the value is empty. */
 export function parseDegrees(column: string, text: string, max: number): number {
   if (text === '') return NaN;
-  const degrees = Number(text.replace(',', '.').replace('−', '-'));
+  const degrees = Number(plainDigits(text).replace(',', '.').replace('−', '-'));
   if (Math.abs(degrees) <= max) return degrees;
   throw unreadable(column, text, `degrees from -${max} to ${max}, such as 35.6812`);
 }

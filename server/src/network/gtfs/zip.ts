@@ -1,5 +1,5 @@
 import { closeSync, openSync, readSync, statSync } from 'node:fs';
-import { PassThrough } from 'node:stream';
+import { PassThrough, Writable } from 'node:stream';
 import { crc32, createInflateRaw } from 'node:zlib';
 import { Reader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 
@@ -36,11 +36,7 @@ export async function listZip(file: string): Promise<FileEntry[]> {
 export async function* unpack(entry: FileEntry): AsyncGenerator<Buffer> {
   const passThrough = entry.compressionMethod === DEFLATE && !entry.encrypted;
   const output = passThrough ? createInflateRaw({ chunkSize: UNPACKED_PIECE_BYTES }) : new PassThrough();
-  const input = new WritableStream<Uint8Array>({
-    write: (bytes) => new Promise((resolve) => output.write(bytes, () => resolve())),
-    close: () => void output.end(),
-  });
-  entry.getData(input, { passThrough }).catch((error) => output.destroy(error));
+  entry.getData(Writable.toWeb(output), { passThrough }).catch((error) => output.destroy(error));
 
   let size = 0;
   let checksum = 0;

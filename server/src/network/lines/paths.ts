@@ -64,15 +64,14 @@ export function pathOfHop(graph: Graph<unknown>, calls: readonly Station[], call
 const trackByLine = new WeakMap<Line, Graph<Crossing>>();
 
 export function trackOf(line: Line): Graph<Crossing> {
-  let track = trackByLine.get(line);
-  if (!track) {
-    trackByLine.set(line, (track = new Map()));
+  return entryOf(trackByLine, line, () => {
+    const track: Graph<Crossing> = new Map();
     for (const gap of line.gaps) {
       join(track, gap.from, gap.to, { gap, way: 'down' });
       join(track, gap.to, gap.from, { gap, way: 'up' });
     }
-  }
-  return track;
+    return track;
+  });
 }
 
 export function crossingsAlong(line: Line, path: readonly Station[]): Crossing[] {

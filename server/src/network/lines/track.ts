@@ -1,10 +1,12 @@
 import { pairsOf } from '../collections';
 import { metersBetween } from '../geometry';
 import type { Station } from '../types';
-import { join, shortestPath, type Graph } from './paths';
+import { join, lengthOf, shortestPath, type Graph } from './paths';
 
 /** How much longer a hop may get by running through a station, for that station to lie on its way. */
 const ON_THE_WAY = 1.1;
+/** The same for a station where the known track ends, and which the hop all but runs through. */
+const DEAD_AHEAD = 1.01;
 
 /**
  * Joins hold the stations at which trains call just before or after the hop. Another way between its
@@ -66,10 +68,13 @@ function shortenByMap(track: Track, a: Station, b: Station): boolean {
   const beside = track.get(a)?.get(b);
   if (!beside) return false;
   disconnect(track, a, b);
-  const needed = shortestPath(track, a, b) ? 1 : 2;
+  const closesRing = shortestPath(track, a, b) !== null;
   for (const [from, to] of pairsOf([a, b, a])) {
     const passed = stationsOnTheWay(track, from, to, beside);
-    if (passed.length < needed) continue;
+    if (passed.length === 0) continue;
+    const isDeadAhead =
+      track.get(passed[0])!.size === 1 && lengthOf([from, passed[0], to]) <= metersBetween(a, b) * DEAD_AHEAD;
+    if (passed.length === 1 && !closesRing && !isDeadAhead) continue;
     const nearest = passed[passed.length - 1];
     for (const onward of track.get(to)!.values()) if (onward.has(from)) onward.add(nearest);
     connect(track, nearest, to, beside);
