@@ -50,8 +50,8 @@ const CALTRAIN_REPLAY: ReplayAnswer = {
   trains: {
     124: { place: ['lawrence'], delayMin: 2 },
     308: { place: ['capitol', 'blossom_hill'], delayMin: 0 },
-    410: { place: ['california_ave', 'san_antonio'], delayMin: 2 },
-    411: { place: ['san_antonio', 'california_ave'], delayMin: 0 },
+    410: { place: ['palo_alto', 'mountain_view'], delayMin: 2 },
+    411: { place: ['mountain_view', 'palo_alto'], delayMin: 0 },
   },
 };
 
@@ -93,7 +93,18 @@ export const ANSWERS: Record<string, Answers> = {
           ],
         },
         boards: CALTRAIN_BOARDS,
-        replays: { rt: { ...CALTRAIN_REPLAY, everyLine: { count: 1, state: 'normal' } } },
+        replays: {
+          rt: {
+            ...CALTRAIN_REPLAY,
+            everyLine: { count: 1, state: 'normal' },
+            // On the shared line these two are between stations at which they don't stop.
+            trains: {
+              ...CALTRAIN_REPLAY.trains,
+              410: { place: ['california_ave', 'san_antonio'], delayMin: 2 },
+              411: { place: ['san_antonio', 'california_ave'], delayMin: 0 },
+            },
+          },
+        },
       },
     },
   },

@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../db';
 import { feedFaults, feeds } from '../db/schema/feeds';
 import type { Instant } from '../network';
 
-export type StoredFeed = typeof feeds.$inferSelect;
+type StoredFeed = typeof feeds.$inferSelect;
 export type StoredFault = typeof feedFaults.$inferSelect;
 
 /** Stores nothing, and gives false, if the feed is older than the stored one. */

@@ -11,7 +11,7 @@ import type { Status, Suspension } from './types';
 
 const STALE_AFTER_MS = 10 * MINUTE_MS;
 
-export interface StatusBoard extends Pick<Status, 'suspensions' | 'stateOf'> {
+interface StatusBoard extends Pick<Status, 'suspensions' | 'stateOf'> {
   show(incidents: readonly IncidentRecord[]): void;
   /** Every line's status. It also tells open apps of any change since the last call. */
   current(): Record<Language, PreparedJson>;

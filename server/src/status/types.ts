@@ -24,6 +24,8 @@ export interface ServiceCut {
   directionId?: number;
   /** With it only the calls there are cancelled; without it, whole trips. */
   station?: Station;
+  /** One platform of `station`. */
+  stopId?: string;
 }
 
 export interface Status extends Feature {

@@ -1,6 +1,6 @@
 import { WAYS } from '@noriba/contract';
 import type { StoredSection } from '../../db/schema/incidents';
-import { entryOf, type Line, type Network, type Route, type Station } from '../../network';
+import { entryOf, type Line, type Network, type Route, type Station, type Stop } from '../../network';
 import { trainsOf, type TrainGroup } from './lineTrains';
 import type { Scope } from './selectors';
 
@@ -74,8 +74,12 @@ function stretchesOf(line: Line, trains: readonly TrainGroup[], scopes: readonly
 
 function waysLostAt(station: Station, trains: readonly TrainGroup[], scopes: readonly Scope[]): 0 | 1 | 2 {
   const here = scopes.filter((scope) => (scope.station ?? station) === station);
-  const allLost = (groups: readonly TrainGroup[]): boolean =>
-    groups.length > 0 && groups.every((group) => here.some((scope) => names(scope, group)));
+  function isLost(group: TrainGroup): boolean {
+    const platforms = here.filter((scope) => names(scope, group)).map(({ platform }) => platform);
+    const isLeftOpen = (stop: Stop): boolean => stop.station === station && !platforms.includes(stop);
+    return platforms.includes(null) || (platforms.length > 0 && ![...group.stops].some(isLeftOpen));
+  }
+  const allLost = (groups: readonly TrainGroup[]): boolean => groups.length > 0 && groups.every(isLost);
   if (allLost(trains)) return 2;
   const directions = [
     ...WAYS.map((way) => trains.filter((group) => group.way === way)),

@@ -1,17 +1,24 @@
 import type { Way } from '@noriba/contract';
-import { entryOf, type Line, type Network, type Route } from '../../network';
+import { entryOf, type Line, type Network, type Route, type Stop } from '../../network';
 
 /** The trips of one route and direction_id that run one way along a line. */
 export interface TrainGroup {
   route: Route;
   directionId: number;
   way: Way;
+  /** The platforms at which they call. */
+  stops: Set<Stop>;
+}
+
+interface LineUse {
+  trips: number;
+  groups: TrainGroup[];
 }
 
 interface RouteUse {
   trips: number;
   express: boolean;
-  lines: Map<Line, { trips: number; groups: TrainGroup[] }>;
+  lines: Map<Line, LineUse>;
 }
 
 const byNetwork = new WeakMap<Network, Map<Line, TrainGroup[]>>();
@@ -44,28 +51,27 @@ function groupByLine(network: Network): Map<Line, TrainGroup[]> {
 
 function routeUses(network: Network): Iterable<RouteUse> {
   const uses = new Map<Route, RouteUse>();
-  for (const { parts, pattern, express } of network.runs) {
+  for (const { parts, pattern, express, stops } of network.runs) {
+    if (pattern.mode !== 'rail') continue;
     parts.forEach(({ route, directionId, firstCall }, index) => {
       const use = entryOf(uses, route, () => ({ trips: 0, express: express !== null, lines: new Map() }));
-      use.trips++;
-      const counted = new Set<Line>();
+      const reached = new Set<LineUse>();
       const end = parts[index + 1]?.firstCall ?? pattern.hops.length;
       for (let call = firstCall; call < end; call++) {
         const { line, way } = pattern.hops[call];
-        if (counted.has(line)) continue;
-        counted.add(line);
-        countTrip(use, line, { route, way, directionId: directionId ?? (way === 'down' ? 0 : 1) });
+        const onLine = entryOf(use.lines, line, () => ({ trips: 0, groups: [] }));
+        const group = groupOf(onLine, route, way, directionId ?? (way === 'down' ? 0 : 1));
+        group.stops.add(stops[call]).add(stops[call + 1]);
+        reached.add(onLine);
       }
+      for (const tally of [use, ...reached]) tally.trips++;
     });
   }
   return uses.values();
 }
 
-function countTrip(use: RouteUse, line: Line, group: TrainGroup): void {
-  const onLine = entryOf(use.lines, line, () => ({ trips: 0, groups: [] }));
-  onLine.trips++;
-  const known = onLine.groups.some(
-    ({ way, directionId }) => way === group.way && directionId === group.directionId,
-  );
-  if (!known) onLine.groups.push(group);
+function groupOf({ groups }: LineUse, route: Route, way: Way, directionId: number): TrainGroup {
+  let group = groups.find((each) => each.way === way && each.directionId === directionId);
+  if (!group) groups.push((group = { route, way, directionId, stops: new Set() }));
+  return group;
 }

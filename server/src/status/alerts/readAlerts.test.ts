@@ -28,8 +28,15 @@ function read(fields: AlertFields, network = small) {
         `(${closedGaps(section).length} closed)`,
       ),
     ),
-    ...serviceCutsOf(network, snapshot).map(({ route, directionId, tripId, day, station }) =>
-      words('cancel', route?.id, directionId, tripId, day && dateOfDay(day), station && `at ${station.id}`),
+    ...serviceCutsOf(network, snapshot).map(({ route, directionId, tripId, day, station, stopId }) =>
+      words(
+        'cancel',
+        route?.id,
+        directionId,
+        tripId,
+        day && dateOfDay(day),
+        station && `at ${stopId ?? station.id}`,
+      ),
     ),
     ...advisories.map(({ lineIds }) => words('advisory', ...lineIds)),
   ];
@@ -92,7 +99,7 @@ test.each<Case>([
   ],
   [
     'adjacent stations, by their platforms',
-    stops('park_1 central_2'),
+    stops('park_1 park_2 central_1 central_2'),
     ['main partial central-park (1 closed)'],
   ],
   [
@@ -114,6 +121,12 @@ test.each<Case>([
     'a stretch in one direction',
     stops('market harbor', { routeId: 'bay-local', directionId: 1 }),
     ['bay partial market-harbor (0 closed)', 'cancel bay-local 1 at market', 'cancel bay-local 1 at harbor'],
+  ],
+  ['one platform', stops('park_1'), ['cancel at park_1', 'advisory main']],
+  [
+    'the platforms of one direction',
+    stops('central_1 park_1'),
+    ['main partial central-park (0 closed)', 'cancel at central_1', 'cancel at park_1'],
   ],
   ['one station', stops('park'), ['cancel at park', 'advisory main']],
   [

@@ -20,7 +20,7 @@ export interface Alert extends AlertText, Effect {
   shown: Period[];
 }
 
-export interface AlertFeed {
+interface AlertFeed {
   alerts: Alert[];
   unmatchedIds: string[];
 }

@@ -1,5 +1,5 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
-import type { Day, Instant, Line, Network, Route, Run, Station } from '../../network';
+import type { Day, Instant, Line, Network, Route, Run, Station, Stop } from '../../network';
 import { given, matchTrip, stationOfStop } from '../../realtime';
 
 type Selector = transit_realtime.IEntitySelector;
@@ -15,6 +15,7 @@ export interface Scope {
   routes: ReadonlySet<Route> | null;
   directionId: number | null;
   station: Station | null;
+  platform: Stop | null;
   trip: NamedTrip | null;
   /** Every line that it touches. */
   lines: readonly Line[];
@@ -43,7 +44,9 @@ export function readSelector(network: Network, selector: Selector, at: Instant):
     ...(routeLines ?? network.ownLines),
   ];
   const directionId = given(selector, 'directionId') ?? given(routeFields, 'directionId');
-  return lines.length > 0 ? { routes, directionId, station, trip, lines } : null;
+  const stop = network.stopById.get(selector.stopId?.trim() ?? '');
+  const platform = stop && stop.id !== stop.station.id ? stop : null;
+  return lines.length > 0 ? { routes, directionId, station, platform, trip, lines } : null;
 }
 
 function namedTrip(

@@ -6,11 +6,12 @@ import { readAlerts } from './readAlerts';
 /** The trips and calls that a feed's alerts cancel. */
 export function serviceCutsOf(network: Network, snapshot: FeedSnapshot): ServiceCut[] {
   return readAlerts(network, snapshot).alerts.flatMap(({ cuts, periods }) =>
-    cuts.flatMap(({ routes, directionId, station, trip }) => {
+    cuts.flatMap(({ routes, directionId, station, platform, trip }) => {
       const cut: ServiceCut = {
         periods,
         ...trip,
         ...(station && { station }),
+        ...(platform && { stopId: platform.id }),
         ...(directionId !== null && { directionId }),
       };
       return routes ? [...routes].map((route) => ({ ...cut, route })) : [cut];

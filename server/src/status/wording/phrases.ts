@@ -4,7 +4,7 @@ type State = Section['state'];
 type Ends = readonly string[] | null;
 
 /** The sentences of line notices. Names and times arrive already in the language. */
-export interface Phrases {
+interface Phrases {
   formats: { dateAndTime: string; estimate: string; datedEstimate: string };
   list(names: readonly string[]): string;
   someOfMany(names: readonly string[], others: number): string;

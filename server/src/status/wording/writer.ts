@@ -69,7 +69,7 @@ export function writerFor(network: Network, language: Language, incident: Incide
         );
         linesBySentence.set(sentence, (linesBySentence.get(sentence) ?? new Set<Line>()).add(line));
       }
-      const titleSaysWhich = incident.touchedLineIds.length === 1;
+      const titleSaysWhich = placed.every(({ line }) => line === placed[0].line);
       return [...linesBySentence]
         .slice(0, MAX_SECTION_SENTENCES)
         .map(([sentence, lines]) =>
