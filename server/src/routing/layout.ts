@@ -24,6 +24,8 @@ export interface Layout {
   boardTimes: readonly Int32Array[];
   alightTimes: readonly Int32Array[];
   isBus: Uint8Array;
+  /** Where a scan starts to look for a trip. Scans update it, and it changes no result. */
+  lastCaught: Int32Array;
   onward: readonly (readonly Onward[] | null)[];
 
   /** Lane `l` has the slots from `slotStart[l]` up to `slotStart[l + 1]`; its trips likewise. */
@@ -169,6 +171,7 @@ export function layOut(
     isBus: Uint8Array.from(lanes, (lane) => Number(lane.pattern.mode === 'bus')),
     onward: onwardLanes(links, trips.tripStart, trips.tripLane),
     tripAfter,
+    lastCaught: trips.tripStart.slice(0, -1),
     changeSeconds: changes.seconds,
     walksAhead: sign > 0 ? changes.walksOut : changes.walksIn,
     walksBehind: sign > 0 ? changes.walksIn : changes.walksOut,

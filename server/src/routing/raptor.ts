@@ -169,16 +169,21 @@ export class Raptor {
 
       if (!(slotPeriods[slot] & gained[station])) continue;
       const ready = this.ready[station];
-      // The first trip that leaves once the rider is ready. Mostly it is the one they are on.
+      // The first trip that leaves once the rider is ready, sought in growing strides from the likeliest.
       let low = firstTrip;
       let high = trip;
-      let probe = trip === noTrip ? (low + high) >> 1 : high - 1;
-      for (; low < high; probe = (low + high) >> 1) {
-        if (Math.imul(sign, boardTimes[tripOffset[probe] + call] + tripShift[probe]) < ready) low = probe + 1;
-        else high = probe;
+      let probe = trip === noTrip ? layout.lastCaught[lane] : trip - 1;
+      for (let stride = 1; low < high; stride *= 2) {
+        if (Math.imul(sign, boardTimes[tripOffset[probe] + call] + tripShift[probe]) < ready) {
+          low = probe + 1;
+          probe = Math.min(probe + stride, (low + high) >> 1);
+        } else {
+          high = probe;
+          probe = Math.max(probe - stride, (low + high) >> 1);
+        }
       }
       if (low < trip) {
-        trip = low;
+        trip = layout.lastCaught[lane] = low;
         onSlot = slot;
       } else if (trip !== noTrip && readyWalk[station] < readyWalk[slotStation[onSlot]]) {
         // Of two places to catch one trip, take that with the shorter walk.

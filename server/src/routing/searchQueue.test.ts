@@ -1,5 +1,8 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createSearchQueue } from './searchQueue';
+
+beforeEach(() => void vi.useFakeTimers({ toFake: ['performance'] }));
+afterEach(() => void vi.useRealTimers());
 
 test('searches run one at a time, and one that fails stops no other', async () => {
   const queue = createSearchQueue();
@@ -17,19 +20,22 @@ test('searches run one at a time, and one that fails stops no other', async () =
 });
 
 test('other work gets a turn between searches that have used up their slice', async () => {
-  let now = 0;
-  const clock = vi.spyOn(performance, 'now').mockImplementation(() => now);
-  onTestFinished(() => clock.mockRestore());
   const queue = createSearchQueue();
   const steps = [];
   const search = () =>
     queue.run(async () => {
       steps.push('search');
       setImmediate(() => steps.push('other'));
-      now += 10;
+      vi.advanceTimersByTime(10);
     });
   await Promise.all([search(), search(), search()]);
   expect(steps).toEqual(['search', 'other', 'search', 'other', 'search']);
+});
+
+test('a search that has waited too long is refused', async () => {
+  const queue = createSearchQueue();
+  void queue.run(async () => vi.advanceTimersByTime(9000));
+  await expect(queue.run(async () => 1)).rejects.toMatchObject({ code: 'searchBusy' });
 });
 
 test('a full queue refuses at once, and takes searches again when it has drained', async () => {

@@ -2,12 +2,19 @@ import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '../http';
 
 const MAX_WAITING = 500;
+/** The app gives up soon after, so a later answer would be work for nobody. */
+const MAX_WAIT_MS = 8000;
 const SLICE_MS = 4;
 
-const BUSY = {
-  en: 'Many riders are searching right now. Please try again in a moment.',
-  ja: 'ただいま検索が混み合っています。しばらくしてからもう一度お試しください。',
-};
+const BUSY = new Refusal(
+  429,
+  'searchBusy',
+  {
+    en: 'Many riders are searching right now. Please try again in a moment.',
+    ja: 'ただいま検索が混み合っています。しばらくしてからもう一度お試しください。',
+  },
+  { 'retry-after': 2 },
+);
 
 /** Awaited between steps of a search. It lets other requests in once searches have had their slice. */
 export type Pause = () => Promise<void> | void;
@@ -30,10 +37,13 @@ export function createSearchQueue(maxWaiting: number = MAX_WAITING): SearchQueue
   const pause: Pause = () => (performance.now() < sliceEnd ? undefined : setImmediate().then(startSlice));
 
   async function run<Result>(search: () => Promise<Result>): Promise<Result> {
-    if (waiting >= maxWaiting) throw new Refusal(429, 'searchBusy', BUSY, { 'retry-after': 2 });
+    if (waiting >= maxWaiting) throw BUSY;
     // Requests that arrive together are all read before the first of them is searched.
     if (waiting++ === 0) tail = setImmediate().then(startSlice);
-    const result = tail.then(pause).then(search);
+    const deadline = performance.now() + MAX_WAIT_MS;
+    const result = tail
+      .then(pause)
+      .then(() => (performance.now() > deadline ? Promise.reject(BUSY) : search()));
     tail = result.catch(() => undefined);
     try {
       return await result;
