@@ -29,6 +29,8 @@ export interface AlertCut {
   routeId?: string;
   directionId?: number;
   stationId?: string;
+  /** One platform of that station. */
+  stopId?: string;
 }
 
 /** One row, which each fresh alerts feed replaces. */

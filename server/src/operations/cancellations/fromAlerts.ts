@@ -16,23 +16,13 @@ export interface CutInForce extends AlertCut {
 
 const NO_CUTS: readonly CutInForce[] = [];
 
-export function storableCut({
-  periods,
-  runs,
-  route,
-  station,
-  tripId,
-  day,
-  directionId,
-}: ServiceCut): AlertCut {
+export function storableCut({ periods, runs, route, station, ...plain }: ServiceCut): AlertCut {
   const finite = (instant: Instant): Instant | null => (Number.isFinite(instant) ? instant : null);
   return {
+    ...plain,
     periods: periods.map(({ start, end }) => ({ start: finite(start), end: finite(end) })),
     trainNos: runs && [...new Set(runs.map(({ key }) => key))],
-    tripId,
-    day,
     routeId: route?.id,
-    directionId,
     stationId: station?.id,
   };
 }
@@ -86,7 +76,9 @@ export function cancellationFromCuts(
       if (!selects(cut, part) || !concerns(fromCall, toCall)) continue;
       if (cut.stationId === undefined) changes.push({ fromCall, toCall, value: true });
       for (let call = fromCall; call <= toCall; call++) {
-        if (run.stops[call].station.id === cut.stationId && concerns(call, call)) skipped.push(call);
+        const { id, station } = run.stops[call];
+        if (station.id === cut.stationId && (cut.stopId ?? id) === id && concerns(call, call))
+          skipped.push(call);
       }
     }
   }
