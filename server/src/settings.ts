@@ -42,10 +42,10 @@ function matching(expected: string, pattern: RegExp): z.ZodType<string, string> 
 const webAddress = setting('an http or https address', (text) => z.url({ protocol: /^https?$/ }).parse(text));
 
 function readHeaders(text: string): Record<string, string> {
-  const given = text.startsWith('{')
-    ? z.record(z.string(), z.string()).parse(JSON.parse(text))
-    : text.split(/\s*\n\s*/).map((line) => line.split(/\s*[:=](.*)/, 2));
-  return Object.fromEntries(new Headers(given));
+  const given: unknown = text.startsWith('{')
+    ? JSON.parse(text)
+    : Object.fromEntries(text.split(/\s*\n\s*/).map((line) => line.split(/\s*[:=](.*)/)));
+  return Object.fromEntries(new Headers(z.record(z.string(), z.string()).parse(given)));
 }
 
 function isProxyRange(range: string): boolean {

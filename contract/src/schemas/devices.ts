@@ -3,7 +3,7 @@ import { idSchema, languageSchema, textSchema } from './common';
 
 export const deviceRegistrationSchema = z.object({
   installId: z.uuid(),
-  pushChannelId: textSchema(512),
+  pushChannelId: textSchema(512).regex(/^[^\n]*$/, 'must not contain a newline'),
   language: languageSchema.optional(),
 });
 export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;

@@ -1,10 +1,12 @@
 import type { Inbox } from '@noriba/contract';
 import { inboxQuerySchema, inboxSchema } from '@noriba/contract/schemas';
 import { and, arrayOverlaps, eq, gt, isNull, lte, sql } from 'drizzle-orm';
+import { batched } from '../coalesce';
 import { noticeLog } from '../db/schema/notices';
-import { DEVICE_SECURITY, type Device, type Devices } from '../devices';
+import { DEVICE_SECURITY, UNKNOWN_DEVICE, type Device, type Devices } from '../devices';
 import type { Core } from '../feature';
 import type { Api } from '../http';
+import { groupBy } from '../network';
 import { isFor, type Recipient } from './audience';
 import { noticeOf, type Entry } from './entry';
 
@@ -20,7 +22,7 @@ interface Period extends Recipient {
 const PERIODS = `
   select device_id as "deviceId", line_ids as "lineIds", quiet_start as "quietStart", quiet_end as "quietEnd",
     after_notice as after, through_notice as through, (select coalesce(max(id), 0) from notice_log) as head
-  from subscription_periods where device_id = $1 order by after`;
+  from subscription_periods where device_id = any($1) order by after`;
 
 function wasFor(entry: Entry, periods: readonly Period[]): boolean {
   const inForce = periods.find(({ after, through }) => after < entry.id && entry.id <= through);
@@ -42,11 +44,19 @@ function inboxReader({ db, network }: Core): (device: Device, after: number) => 
     .orderBy(id)
     .limit(PAGE_ROWS)
     .prepare('inbox entries');
+  const loadPeriods = batched(async (deviceIds: number[]) => {
+    const { rows } = await db.pool.query<Period>({
+      name: 'inbox periods',
+      text: PERIODS,
+      values: [deviceIds],
+    });
+    return groupBy(rows, (period) => period.deviceId);
+  });
 
   return async (device, after) => {
-    const query = { name: 'inbox periods', text: PERIODS, values: [device.id] };
-    const { rows: periods } = await db.pool.query<Period>(query);
-    const head = periods[0]?.head ?? 0;
+    const periods = await loadPeriods(device.id);
+    if (!periods) throw UNKNOWN_DEVICE;
+    const [{ head }] = periods;
     // A cursor beyond the head, as after a restore from backup, is brought back so that it skips nothing.
     if (after >= head) return { notices: [], cursor: head, more: false };
 

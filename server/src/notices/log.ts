@@ -39,15 +39,15 @@ const IS_SUPERSEDED = sql<boolean>`exists (
     and later.for_quiet_end is null and (later.kind is not null or later.watch_state <> notice_log.watch_state)
 )`;
 
-export async function findEntry(
+export function prepareFindEntry(
   db: Database,
-  id: number,
-): Promise<{ entry: Entry; isSuperseded: boolean } | undefined> {
-  const [found] = await db.orm
+): (id: number) => Promise<{ entry: Entry; isSuperseded: boolean } | undefined> {
+  const query = db.orm
     .select({ entry: noticeLog, isSuperseded: IS_SUPERSEDED })
     .from(noticeLog)
-    .where(eq(noticeLog.id, id));
-  return found;
+    .where(eq(noticeLog.id, sql.placeholder('id')))
+    .prepare('find entry');
+  return async (id) => (await query.execute({ id })).at(0);
 }
 
 /** Drops old notices, and then the past subscriptions under which none is left. */

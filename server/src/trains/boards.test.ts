@@ -4,7 +4,7 @@ import { assert, asyncProperty, constantFrom, integer, uniqueArray, tuple } from
 import { expect, test } from 'vitest';
 import { networkOf, smallNetwork } from '../../../test/support/gtfs';
 import { jst, startRailway, type Railway } from '../../../test/support/railway';
-import { posix } from '../../../test/support/realtime';
+import { alertEntity, posix } from '../../../test/support/realtime';
 
 async function boardOf(railway: Railway, stationId: string, direction?: string): Promise<Departure[]> {
   const board = departureSchema.array().parse(await railway.read(`/boards?stationId=${stationId}`));
@@ -130,6 +130,15 @@ test('B4: a train that would leave into a suspended section says so, until the r
   expect(await held()).toEqual(['M0820D', 'M0840D']);
   await railway.resolve('signal');
   expect(await held()).toEqual([]);
+});
+
+test('S2, B4: an alert on one platform cancels the trains there, and no others', async () => {
+  const railway = await startRailway();
+  await railway.publish('alerts', [
+    alertEntity('works', { effect: 'NO_SERVICE', on: [{ stopId: 'junction_2' }] }),
+  ]);
+  const cancelled = (await boardOf(railway, 'junction')).filter((row) => row.cancelled);
+  expect(cancelled.map(({ platform }) => platform)).toEqual(['2', '2', '2']);
 });
 
 test('an added train takes its place on the board, and can be opened', async () => {

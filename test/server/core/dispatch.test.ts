@@ -51,6 +51,21 @@ test('the gateway gets batches of at most 1,000 channels, each in one language, 
   ]);
 });
 
+test('a pushChannelId with a newline is rejected', async () => {
+  const server = await startServer();
+  await expect(server.registerDevice({ pushChannelId: 'a\nb' })).rejects.toThrow(/400.*pushChannelId/);
+});
+
+test('a pushChannelId with JSON metacharacters reaches the gateway unchanged', async () => {
+  const server = await startServer();
+  const pushChannelId = 'a","b\\n {駅}';
+  await (await server.registerDevice({ pushChannelId })).subscribe([LINE]);
+  await suspend(server, 'signal', [LINE]);
+  await untilDispatched(server);
+
+  expect(server.gateway.accepted).toMatchObject([{ channelIds: [pushChannelId] }]);
+});
+
 test('a refused notice is retried, also for a rider who has changed their lines since', async () => {
   const { device, gateway, pushed } = await startWithRefusedNotice();
   await device.subscribe([LINE, OTHER_LINE]);

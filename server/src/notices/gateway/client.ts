@@ -38,6 +38,12 @@ function goneChannels(body: string, { channelIds }: GatewayBatch): string[] {
   }
 }
 
+/** Encodes `channelIds` separately: a Japanese `notice` would make V8 store the whole body as UTF-16. */
+function encodeBatch({ notice, channelIds }: GatewayBatch): Buffer {
+  const parts = [`{"notice":${JSON.stringify(notice)},`, `"channelIds":${JSON.stringify(channelIds)}}`];
+  return Buffer.concat(parts.map((part) => Buffer.from(part)));
+}
+
 /** On node:http, since `fetch` takes several times the processor for each of a fan-out's many posts. */
 export function createGatewayClient(settings: GatewaySettings): GatewayClient {
   const url = new URL(settings.url);
@@ -49,7 +55,7 @@ export function createGatewayClient(settings: GatewaySettings): GatewayClient {
   };
   let pausedUntil = 0;
 
-  async function exchange(body: string): Promise<{ response: IncomingMessage; body: string }> {
+  async function exchange(body: Buffer): Promise<{ response: IncomingMessage; body: string }> {
     const request = transport.request(url, { method: 'POST', agent, headers });
     const deadline = setTimeout(() => request.destroy(new Error('no answer in time')), ANSWER_WITHIN_MS);
     try {
@@ -65,7 +71,7 @@ export function createGatewayClient(settings: GatewaySettings): GatewayClient {
   return {
     async post(batch): Promise<GatewayAnswer> {
       try {
-        const { response, body } = await exchange(JSON.stringify(batch));
+        const { response, body } = await exchange(encodeBatch(batch));
         const status = response.statusCode ?? 0;
         if (status >= 200 && status < 300) return { accepted: true, gone: goneChannels(body, batch) };
         const now = Date.now();

@@ -1,10 +1,11 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { HOUR_MS, LANGUAGES, type GatewayBatch } from '@noriba/contract';
 import { Counter } from 'prom-client';
 import { devicesOnChannels, releaseChannels } from '../../devices';
 import type { Core } from '../../feature';
 import { chunksOf } from '../chunks';
 import { noticeOf } from '../entry';
-import { findEntry } from '../log';
+import { prepareFindEntry } from '../log';
 import { recipientsOf } from '../recipients';
 import type { GatewayClient } from './client';
 import type { Parcel } from './parcels';
@@ -27,7 +28,9 @@ export function createCourier(core: Core, gateway: GatewayClient, mayPost: () =>
     labelNames: ['outcome'],
     registers: [metrics],
   });
+  const findEntry = prepareFindEntry(db);
   let failure: string | null = null;
+  let previousYield = Promise.resolve();
 
   async function post(batch: GatewayBatch): Promise<boolean> {
     if (!mayPost()) return false;
@@ -52,7 +55,7 @@ export function createCourier(core: Core, gateway: GatewayClient, mayPost: () =>
 
   return {
     async deliver(parcel, isLate): Promise<Parcel | null> {
-      const found = await findEntry(db, parcel.noticeId);
+      const found = await findEntry(parcel.noticeId);
       if (!found) return null;
       const { entry, isSuperseded } = found;
       if (isLate && (isSuperseded || clock.now() - entry.createdAt.getTime() > OUT_OF_DATE_MS)) return null;
@@ -66,6 +69,9 @@ export function createCourier(core: Core, gateway: GatewayClient, mayPost: () =>
           channelIds,
         }));
       });
+      // Posts one job's batches per event loop iteration, so that HTTP requests are served in between.
+      previousYield = previousYield.then(() => yieldToEventLoop());
+      await previousYield;
       const accepted = await Promise.all(batches.map(post));
 
       const refused = batches.filter((_, index) => !accepted[index]);

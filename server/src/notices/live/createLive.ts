@@ -47,7 +47,7 @@ export function createLive({ db, network, metrics }: Core, devices: Devices): Li
     const recipients = await recipientsOf(db, entry, [...connectedDevices()], 'device_id');
     for (const language of LANGUAGES) {
       const frames = framesOf(entry, language);
-      for (const deviceId of recipients[language]) addressed.set(deviceId, frames);
+      for (const deviceId of recipients[language]) addressed.set(Number(deviceId), frames);
     }
     return addressed;
   }
