@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import { showToast, Toasts } from '@/component/common/Toasts';
 import { ServicesProvider, type Services } from '@/context/ServicesContext';
 import { translators } from '@/i18n';
+import { WordingProvider } from '@/i18n/useWording';
 import { startSession } from '@/services/session';
 import { createStore } from '@/services/store';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -47,7 +48,9 @@ function Shell(): ReactElement | null {
   return (
     <I18nextProvider i18n={translators[language]}>
       <TypefaceContext value={typeface}>
-        <Navigation onReady={SplashScreen.hide} />
+        <WordingProvider>
+          <Navigation onReady={SplashScreen.hide} />
+        </WordingProvider>
         <Toasts />
         <RefusalToast />
       </TypefaceContext>

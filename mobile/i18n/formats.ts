@@ -1,5 +1,6 @@
 import { addDays, type Language } from '@noriba/contract';
 import 'moment/locale/ja';
+import { memoize } from '@/utils/memoize';
 import { zoned, type Zone } from '@/utils/zoned';
 import { translatorFor } from '.';
 
@@ -40,26 +41,25 @@ export interface Formats {
 
 export function formatsFor(language: Language, zone: Zone): Formats {
   const t = translatorFor(language);
-  const using =
-    (pattern: string) =>
-    (when: When): string =>
-      zoned(when, zone).locale(language).format(pattern);
+  const toLocalMoment = memoize((when: When) => zoned(when, zone).locale(language));
+  const createFormatter = (pattern: string): ((when: When) => string) =>
+    memoize((when) => toLocalMoment(when).format(pattern));
 
-  const time = using('H:mm');
-  const date = using(t('common.pattern.date'));
-  const dateTime = using(t('common.pattern.dateTime'));
-  const dateKey = using('YYYY-MM-DD');
+  const time = createFormatter('H:mm');
+  const date = createFormatter(t('common.pattern.date'));
+  const dateTime = createFormatter(t('common.pattern.dateTime'));
+  const dateKey = createFormatter('YYYY-MM-DD');
 
   return {
     time,
     date,
     dateTime,
     dateKey,
-    timeWithSeconds: using('H:mm:ss'),
-    shortDate: using(t('common.pattern.shortDate')),
-    month: using(t('common.pattern.month')),
-    weekday: using('ddd'),
-    timeKey: using('HH:mm'),
+    timeWithSeconds: createFormatter('H:mm:ss'),
+    shortDate: createFormatter(t('common.pattern.shortDate')),
+    month: createFormatter(t('common.pattern.month')),
+    weekday: createFormatter('ddd'),
+    timeKey: createFormatter('HH:mm'),
     timeOfDay: (timeKey) => timeKey.replace(/^0/, ''),
     instantAt: (day, timeKey) => zoned(`${day}T${timeKey}`, zone).format(),
     stamp: (when, now) => (dateKey(when) === dateKey(now) ? time(when) : dateTime(when)),

@@ -1,4 +1,5 @@
 import { colors } from '@/theme/tokens';
+import { memoize } from './memoize';
 
 const READABLE = 4.5;
 
@@ -6,13 +7,13 @@ function channels(hex: string): number[] {
   return [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
 }
 
-function luminance(hex: string): number {
+const luminance = memoize((hex: string): number => {
   const [red, green, blue] = channels(hex).map((channel) => {
     const level = channel / 255;
     return level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4;
   });
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
+});
 
 export function contrast(first: string, second: string): number {
   const ratio = (luminance(first) + 0.05) / (luminance(second) + 0.05);

@@ -1,4 +1,4 @@
-import { stationFinder } from './stationFinder';
+import { findStations } from './stationFinder';
 
 const stations = [
   ['Higashi-Ōmiya', '東大宮', 'ひがしおおみや'],
@@ -13,7 +13,7 @@ const stations = [
   ['Liège-Guillemins', 'Liège-Guillemins', undefined],
 ].map(([en, ja, kana]) => ({ id: en, names: { en, ja }, kana }));
 
-const find = (query) => stationFinder(stations)(query).map(({ id }) => id);
+const find = (query) => findStations(stations, query).map(({ id }) => id);
 
 test.each([
   ['中央', 'Minato-Chūō'],

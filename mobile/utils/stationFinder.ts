@@ -18,17 +18,20 @@ function spellingsOf(station: Station): string {
   return spellings;
 }
 
-/** Prepares a search. It lists exact names, then names that start so, then words that do, then the rest. */
-export function stationFinder(stations: readonly Station[]): (query: string) => Station[] {
-  const spellings = stations.map(spellingsOf);
-  return (query) => {
-    const key = searchKey(query);
-    const needles = [`\n${key}\n`, `\n${key}`, `\t${key}`, key];
-    const ranks = needles.map((): Station[] => []);
-    spellings.forEach((spelling, index) => {
-      if (!spelling.includes(key)) return;
-      ranks[needles.findIndex((needle) => spelling.includes(needle))].push(stations[index]);
-    });
-    return ranks.flat();
-  };
+/** Precomputes the search keys of `stations`, so that the first `findStations` call is fast. */
+export function indexStations(stations: readonly Station[]): void {
+  stations.forEach(spellingsOf);
+}
+
+/** Ranks matches by exact name, name prefix, word prefix, then substring. */
+export function findStations(stations: readonly Station[], query: string): Station[] {
+  const key = searchKey(query);
+  const needles = [`\n${key}\n`, `\n${key}`, `\t${key}`, key];
+  const ranks = needles.map((): Station[] => []);
+  for (const station of stations) {
+    const spellings = spellingsOf(station);
+    if (spellings.includes(key))
+      ranks[needles.findIndex((needle) => spellings.includes(needle))].push(station);
+  }
+  return ranks.flat();
 }

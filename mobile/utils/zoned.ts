@@ -14,5 +14,7 @@ export function zoned(instant: string | number, zone: Zone): Moment {
     moment.tz.add(zone.zoneRules);
     loadedRules = zone.zoneRules;
   }
-  return moment.tz(instant, zone.timeZone);
+  // Date.parse is much faster than moment's parser for an ISO 8601 timestamp with an offset.
+  const hasUtcOffset = typeof instant === 'string' && /T.*[Z+-]/.test(instant);
+  return moment.tz(hasUtcOffset ? Date.parse(instant) : instant, zone.timeZone);
 }

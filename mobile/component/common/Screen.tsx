@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useDeferredValue, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/theme/tokens';
@@ -48,11 +48,15 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const refreshControl = usePullToRefresh(onRefresh);
+  // The first commit renders only the header, so the content does not delay the navigation transition.
+  const isContentDeferred = useDeferredValue(false, true);
 
   return (
     <View className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
       {header}
-      {scroll ? (
+      {isContentDeferred ? (
+        <View aria-busy className="flex-1" />
+      ) : scroll ? (
         <ScrollView
           ref={scrollRef}
           tabIndex={0}

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { api } from '@/services/endpoints';
 import { whenRestored } from '@/services/observe';
 import { startSession } from '@/services/session';
 import { createStore, type RootState } from '@/services/store';
@@ -11,6 +13,8 @@ import { idle } from './waiting';
 export async function launchWith(services: Services) {
   const store = createStore(services);
   const quit = startSession(store, services);
+  // The reset clears RTK Query's timers, which would keep Jest alive for a minute.
+  atTestEnd(() => act(() => void store.dispatch(api.util.resetApiState())));
   atTestEnd(quit);
   await whenRestored(store);
   await idle();

@@ -50,7 +50,7 @@ export function riderOf(page: Page, { network }: TestStack, language: Language) 
     /** Resolves once the screen has what it was loading. */
     async settled() {
       await page.getByRole('heading').first().waitFor();
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await expect(page.getByRole('progressbar').or(page.locator('[aria-busy="true"]'))).toHaveCount(0);
     },
   };
 }

@@ -8,7 +8,8 @@ import { RoundButton } from '../RoundButton';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { StationSearch, type StationScope } from './StationSearch';
+import { StationSearch } from './StationSearch';
+import type { StationScope } from './useStationRows';
 
 export interface Ends {
   from: string | null;

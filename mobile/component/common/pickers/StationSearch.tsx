@@ -1,48 +1,17 @@
 import type { Station } from '@noriba/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useRef,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useEffect, useRef, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { useNames, type Names } from '@/i18n/useNames';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectRecentStationIds, stationUsed } from '@/store/recentsSlice';
+import { useAppDispatch } from '@/store/hooks';
+import { stationUsed } from '@/store/recentsSlice';
 import { spacing } from '@/theme/tokens';
-import { searchKey } from '@/utils/searchKey';
-import { stationFinder } from '@/utils/stationFinder';
 import { EmptyState } from '../EmptyState';
 import { useBottomClearance } from '../Screen';
 import { SearchField } from '../SearchField';
 import { SectionTitle } from '../SectionTitle';
 import { StationRow } from './StationRow';
-
-/** Which places a search offers. */
-export type StationScope = 'rail' | 'railAndBus' | 'express' | 'boards';
-
-function stationsIn(scope: StationScope, { catalog, station }: Names): Station[] {
-  if (scope === 'express') return catalog.express.stationIds.flatMap((id) => station(id) ?? []);
-  if (scope === 'boards') return catalog.stations.filter((each) => each.hasDepartureBoard);
-  return scope === 'rail' ? catalog.stations : [...catalog.stations, ...catalog.busStops];
-}
-
-/** Stations before bus stops, and each by its reading. */
-function inReadingOrder(stations: Station[], names: Names): Station[] {
-  return stations
-    .map((station) => {
-      const reading = names.language === 'ja' ? (station.kana ?? station.names.ja) : station.names.en;
-      return { station, key: `${Number(names.isBusStop(station.id))}${searchKey(reading)}` };
-    })
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ station }) => station);
-}
+import { useStationRows, type StationScope } from './useStationRows';
 
 interface StationSearchProps {
   scope: StationScope;
@@ -75,20 +44,9 @@ const Matches = memo(function Matches({
   onPick,
 }: StationSearchProps & { query: string }): ReactElement {
   const { t } = useTranslation();
-  const names = useNames();
   const dispatch = useAppDispatch();
   const clearance = useBottomClearance();
-  const recentIds = useAppSelector(selectRecentStationIds);
-  const stations = useMemo(() => inReadingOrder(stationsIn(scope, names), names), [scope, names]);
-  const find = useMemo(() => stationFinder(stations), [stations]);
-
-  const rows = useMemo((): (Station | string)[] => {
-    if (query) return find(query);
-    const recent = recentIds.flatMap((id) => stations.find((station) => station.id === id) ?? []);
-    if (recent.length === 0) return stations;
-    const others = stations.filter((station) => !recent.includes(station));
-    return [t('common.picker.recent'), ...recent, t('common.picker.all'), ...others];
-  }, [query, find, recentIds, stations, t]);
+  const rows = useStationRows(scope, query);
 
   const pick = useCallback(
     (stationId: string): void => {
