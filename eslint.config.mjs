@@ -49,8 +49,8 @@ export default defineConfig([
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright's fixtures have a `use` that is no React hook.
-  { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture must destructure its first parameter, and its `use` callback is not a React hook.
+  { files: ['test/browser/**'], rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

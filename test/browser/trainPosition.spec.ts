@@ -133,7 +133,6 @@ test.describe(() => {
 });
 
 test.describe('On a small railway', () => {
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   test.use({ at: '2027-01-07T09:14:00+09:00', network: async ({}, use) => use(await smallNetwork()) });
 
   test('B6: a position turns grey after 2 minutes, and goes after 10', async ({ page, phone, stack }) => {

@@ -45,7 +45,7 @@ function Banner({ notification, language, tray }: BannerProps): ReactElement {
     >
       <View className="flex-row items-center gap-2">
         <Mark size={24} />
-        <Text weight="bold" className="flex-1 py-2">
+        <Text weight="bold" capped className="flex-1 py-2">
           {notification.title}
         </Text>
         <Touchable
@@ -57,7 +57,7 @@ function Banner({ notification, language, tray }: BannerProps): ReactElement {
         </Touchable>
       </View>
       <View className="flex-row items-end gap-3 pr-3">
-        <Text size="secondary" tone="muted" className="flex-1 self-start">
+        <Text size="secondary" tone="muted" capped className="flex-1 self-start">
           {notification.body}
         </Text>
         <Button
