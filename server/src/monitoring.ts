@@ -34,7 +34,7 @@ export function monitoringRoutes(api: Api, core: Core, features: readonly Featur
 
   api.get(
     '/health',
-    { schema: { summary: 'Answers 204 once the server can answer reads' }, config: { rateLimit: false } },
+    { schema: { summary: 'Answers 204 once the server can answer reads' } },
     (_request, reply) => void reply.code(204).send(),
   );
 

@@ -7,7 +7,7 @@ import { devicesByHash, hashOfInstall, markSeen, purgeIdleDevices } from './regi
 import { deviceRoutes } from './routes';
 import { subscriberCounter } from './subscriptions';
 import type { Device, Devices } from './types';
-import { createWriteLimit, type WriteLimit } from './writeLimit';
+import { createWriteLimit } from './writeLimit';
 
 export const UNKNOWN_DEVICE = unauthorized('unknownDevice', {
   en: 'This device is not registered.',
@@ -17,12 +17,12 @@ export const UNKNOWN_DEVICE = unauthorized('unknownDevice', {
 export function createDevices(core: Core): Devices {
   const { db, clock } = core;
   const lookUp = batched((hashes: string[]) => devicesByHash(db, hashes));
-  let limitWrite: WriteLimit;
+  const limitWrite = createWriteLimit();
 
   async function authenticate(request: FastifyRequest): Promise<Device> {
     const installId = bearerOf(request);
     if (!installId) throw UNKNOWN_DEVICE;
-    if (request.method !== 'GET' && request.method !== 'HEAD') await limitWrite(request, installId);
+    if (request.method !== 'GET' && request.method !== 'HEAD') limitWrite(installId);
 
     const device = await lookUp(hashOfInstall(installId));
     if (!device) throw UNKNOWN_DEVICE;
@@ -35,10 +35,7 @@ export function createDevices(core: Core): Devices {
     authenticate,
     find: (installId) => lookUp(hashOfInstall(installId)),
     subscriberCount: subscriberCounter(db),
-    routes(api): void {
-      limitWrite = createWriteLimit(api);
-      deviceRoutes(api, core, authenticate, limitWrite);
-    },
+    routes: (api) => deviceRoutes(api, core, authenticate, limitWrite),
     chores: [{ name: 'purge idle devices', everyMs: HOUR_MS, run: () => purgeIdleDevices(db, clock.now()) }],
   };
 }

@@ -19,7 +19,7 @@ export function deviceRoutes(
     '/devices',
     { schema: { summary: 'Registers a device, or renews its channel', body: deviceRegistrationSchema } },
     async (request, reply) => {
-      await limitWrite(request, request.body.installId);
+      limitWrite(request.body.installId);
       await registerDevice(db, request.body, languageOf(request), clock.now());
       return reply.code(204).send();
     },

@@ -1,9 +1,8 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
-import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@noriba/contract';
+import { DAY_MS, SECOND_MS } from '@noriba/contract';
 import { fastify } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Core } from '../feature';
@@ -13,7 +12,7 @@ import { commonHeaderSetter } from './headers';
 import { describeRoutes } from './openApi';
 import { guardOperatorRoutes, operatorTest } from './operator';
 import { COMPRESS_FROM_BYTES } from './prepared';
-import { tooOften } from './refusal';
+import { createRateLimiter, getAddressKey } from './rateLimit';
 import type { Api, HttpSettings } from './types';
 
 const RIDER_BODY_LIMIT = 64 * 2 ** 10;
@@ -38,6 +37,7 @@ export async function createApi(
   const setCommonHeaders = commonHeaderSetter(core.clock);
   const isOperator = operatorTest(settings.operatorToken);
   const sendRefusal = refusalSender(core);
+  const countRequest = createRateLimiter(settings.rateLimitPerMinute ?? REQUESTS_PER_MINUTE);
 
   const api = fastify({
     // Fastify's own log lines hold the rider's address and query.
@@ -73,19 +73,6 @@ export async function createApi(
       strictPreflight: false,
     });
   }
-  await api.register(rateLimit, {
-    max: settings.rateLimitPerMinute ?? REQUESTS_PER_MINUTE,
-    timeWindow: MINUTE_MS,
-    cache: 100_000,
-    // A crowd behind the same proxy must never keep the operator from posting.
-    allowList: isOperator,
-    addHeadersOnExceeding: {
-      'x-ratelimit-limit': false,
-      'x-ratelimit-remaining': false,
-      'x-ratelimit-reset': false,
-    },
-    errorResponseBuilder: (_request, { max, ttl }) => tooOften(max, Math.ceil(ttl / SECOND_MS)),
-  });
   guardOperatorRoutes(api, isOperator);
   await api.register(etag, { weak: true });
   await api.register(compress, {
@@ -102,8 +89,16 @@ export async function createApi(
       api.websocketServer.close();
     },
   });
+  // Added after the CORS and WebSocket hooks, which must also run for a request that gets a 429.
+  api.addHook('onRequest', (request, _reply, done) => {
+    // Riders behind the same proxy must not block health checks or the operator's calls.
+    const isExempt = request.url === '/health' || isOperator(request);
+    // `request.ip` is undefined if the client has already disconnected.
+    if (!isExempt) countRequest(getAddressKey(request.ip ?? ''));
+    done();
+  });
   await describeRoutes(api);
-  api.setNotFoundHandler({ preHandler: api.rateLimit() }, () => {
+  api.setNotFoundHandler(() => {
     throw NO_SUCH_PATH;
   });
   return api;

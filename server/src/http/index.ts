@@ -2,5 +2,6 @@ export { createApi } from './createApi';
 export { languageOf } from './language';
 export { bearerOf } from './operator';
 export { prepareJson, sendPrepared, type PreparedJson } from './prepared';
-export { Refusal, tooOften, unauthorized } from './refusal';
+export { createRateLimiter } from './rateLimit';
+export { Refusal, unauthorized } from './refusal';
 export type * from './types';
