@@ -1,9 +1,10 @@
 import type { WatchInput } from '@noriba/contract';
 import { and, count, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { batched } from '../../coalesce';
 import type { Database, Transaction } from '../../db';
 import { devices } from '../../db/schema/devices';
 import { watches } from '../../db/schema/express';
-import { dateOfDay, type Instant } from '../../network';
+import { dateOfDay, groupBy, type Instant } from '../../network';
 import type { DatedRun } from '../../realtime';
 
 type Source = Database | Transaction;
@@ -37,13 +38,26 @@ export async function lockDevice(tx: Transaction, deviceId: number): Promise<boo
   return rows.length > 0;
 }
 
-/** A device's watches, by departure. `alsoId` adds that watch, whoever owns it. */
-export function watchesOf({ orm }: Source, deviceId: number, alsoId?: string): Promise<WatchRow[]> {
-  return orm
+/** Creates a loader of a device's watches, sorted by departure. Concurrent calls share one query. */
+export function createWatchLoader({ orm }: Database): (deviceId: number) => Promise<WatchRow[]> {
+  const query = orm
     .select()
     .from(watches)
-    .where(or(eq(watches.deviceId, deviceId), alsoId ? eq(watches.id, alsoId) : undefined))
-    .orderBy(depTime, watches.id);
+    .where(sql`${watches.deviceId} = any(${sql.placeholder('deviceIds')})`)
+    .orderBy(depTime, watches.id)
+    .prepare('watches by device');
+  const loadBatched = batched(async (deviceIds: number[]) =>
+    groupBy(await query.execute({ deviceIds }), (row) => row.deviceId),
+  );
+  return async (deviceId) => (await loadBatched(deviceId)) ?? [];
+}
+
+/** Returns the watches of `deviceId`, plus the watch `watchId` even if another device owns it. */
+export function findWatchesForWrite(tx: Transaction, deviceId: number, watchId: string): Promise<WatchRow[]> {
+  return tx.orm
+    .select()
+    .from(watches)
+    .where(or(eq(watches.deviceId, deviceId), eq(watches.id, watchId)));
 }
 
 /** False if another device has taken the id in the meantime. */

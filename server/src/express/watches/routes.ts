@@ -6,7 +6,7 @@ import type { Core } from '../../feature';
 import { languageOf, type Api } from '../../http';
 import type { Operations } from '../../operations';
 import type { Windows } from '../windows';
-import { watchesOf, type WatchRow } from './queries';
+import { createWatchLoader, type WatchRow } from './queries';
 import { presentWatch } from './watchedRide';
 import { createWatchWrites } from './writes';
 
@@ -17,6 +17,7 @@ export function watchRoutes(
 ): void {
   const { network, db, clock } = core;
   const writes = createWatchWrites(core, { operations, windows });
+  const loadWatches = createWatchLoader(db);
   const security = DEVICE_SECURITY;
   const params = watchInputSchema.pick({ id: true });
   const response = { 200: expressWatchSchema };
@@ -34,7 +35,7 @@ export function watchRoutes(
     },
     async (request) => {
       const device = await devices.authenticate(request);
-      return (await watchesOf(db, device.id))
+      return (await loadWatches(device.id))
         .map((row) => present(request, row))
         .filter(({ expectedArrTime }) => clock.now() < Date.parse(expectedArrTime) + WATCH_PURGE_AFTER_MS);
     },

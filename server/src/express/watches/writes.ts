@@ -11,7 +11,14 @@ import type { Core } from '../../feature';
 import { dayOfDate, requireStation } from '../../network';
 import { findRun, isCancelledBetween, type Operations } from '../../operations';
 import type { Windows } from '../windows';
-import { deleteWatch, lockDevice, storeWatch, watchesOf, type RideKey, type WatchRow } from './queries';
+import {
+  deleteWatch,
+  findWatchesForWrite,
+  lockDevice,
+  storeWatch,
+  type RideKey,
+  type WatchRow,
+} from './queries';
 import * as refusals from './refusals';
 import { expectedArrival, findRide, timetableFacts, type Ride } from './watchedRide';
 
@@ -40,7 +47,7 @@ export function createWatchWrites(
       // A cancellation takes this lock before it looks for watches: either it finds this one, or this one sees it.
       await shareWritesLock(tx);
       if (!(await lockDevice(tx, deviceId))) throw UNKNOWN_DEVICE;
-      const own = await watchesOf(tx, deviceId, id);
+      const own = await findWatchesForWrite(tx, deviceId, id);
       if (own.some((row) => row.deviceId !== deviceId)) throw refusals.UNKNOWN_WATCH;
       const named = own.find((row) => row.id === id.toLowerCase());
       return work(tx, own, named);
