@@ -24,7 +24,7 @@ function project(platform, testFiles) {
         'babel-jest',
         {
           configFile: require.resolve('./mobile/babel.config.js'),
-          caller: { name: 'metro', bundler: 'jest', platform },
+          caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
         },
       ],
     },

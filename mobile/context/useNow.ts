@@ -5,8 +5,10 @@ import { useAppSelector } from '@/store/hooks';
 import { selectClockOffset } from '@/store/sessionSlice';
 import { useServices } from './ServicesContext';
 
+const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
+
 /** The time by the server's clock, renewed every `everyMs` while the app is on the screen. */
-export function useNow(everyMs: number = 15 * SECOND_MS): number {
+export function useNow(everyMs: number = DEFAULT_INTERVAL_MS): number {
   const { clock } = useServices();
   const offset = useAppSelector(selectClockOffset);
   const [now, setNow] = useState(() => clock.now() + offset);

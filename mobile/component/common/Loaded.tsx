@@ -35,11 +35,11 @@ interface LoadedProps<T> {
 }
 
 /** A query's answer, or its skeleton or failure. An answer that can't be refreshed stays, under a strip. */
-export function Loaded<T>({ query, skeleton = <Skeleton />, children }: LoadedProps<T>): ReactNode {
+export function Loaded<T>({ query, skeleton, children }: LoadedProps<T>): ReactNode {
   const failure = failureOf(query);
   if (failure && (!query.currentData || isFinal(failure)))
     return <Failure failure={failure} onRetry={query.refetch} />;
-  if (!query.currentData) return skeleton;
+  if (!query.currentData) return skeleton ?? <Skeleton />;
   return (
     <>
       <OutdatedStrip query={query} />

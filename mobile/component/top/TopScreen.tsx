@@ -33,6 +33,7 @@ export function TopScreen({ navigation }: TabProps<'Top'>): ReactElement {
   const subscribed = useAppSelector(selectSubscribedLineIds).length > 0;
   const refresh = (): Promise<void> => dispatch(refreshAll());
   const { navigate } = navigation;
+  const openLine = (lineId: string): void => navigate('StatusDetail', { lineId });
   useRefreshWhileVisible(query);
 
   // A tile is offered only where the operator's data gives it something to show.
@@ -63,9 +64,7 @@ export function TopScreen({ navigation }: TabProps<'Top'>): ReactElement {
       <ZoneNote />
       {subscribed && <PermissionBanner />}
       <Loaded query={{ ...query, refetch: refresh }} skeleton={<Skeleton count={1} />}>
-        {(statuses) => (
-          <LineBanners statuses={statuses} onOpen={(lineId) => navigate('StatusDetail', { lineId })} />
-        )}
+        {(statuses) => <LineBanners statuses={statuses} onOpen={openLine} />}
       </Loaded>
       {!subscribed && lines.length > 0 && (
         <LeadCard
