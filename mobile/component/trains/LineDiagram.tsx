@@ -1,15 +1,17 @@
 import type { Line, TrainPosition } from '@noriba/contract';
-import { Fragment, useMemo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 import { useWording } from '@/i18n/useWording';
 import { usePullToRefresh } from '../common/Screen';
-import { SectionTitle } from '../common/SectionTitle';
 import { Strip } from '../common/Strip';
 import { Text } from '../common/Text';
-import { BoardMark, GapRow, StationRow, type GapState } from './DiagramRows';
+import { BoardMark } from './DiagramRows';
+import { DiagramSegment } from './DiagramSegment';
 import { strandsOf } from './lineLayout';
 import { markersByRow, rowKey } from './markers';
 import { useLanes } from './useLanes';
+
+const SEGMENTS_PER_SCREEN = 5;
 
 interface LineDiagramProps {
   line: Line;
@@ -31,11 +33,10 @@ export function LineDiagram(props: LineDiagramProps): ReactElement {
   const refreshControl = usePullToRefresh(props.onRefresh);
   const strands = useMemo(() => strandsOf(line), [line]);
   const markers = markersByRow(line, strands, props.positions, now);
-
-  const row = { line, lanes, onOpenTrain };
-  const stateOf = (gap: number | undefined): GapState =>
-    gap === undefined ? null : closedGaps.includes(gap) ? 'closed' : 'open';
-  const nameOf = (station: number): string => names.stationName(line.stationIds[station]);
+  const segments = strands.flatMap(({ stations }, strandIndex) =>
+    stations.map((_, index) => ({ key: `${strandIndex}-${index}`, strandIndex, index })),
+  );
+  const hasBoardStation = line.stationIds.some((id) => names.station(id)?.hasDepartureBoard);
 
   return (
     <View className="-mx-gutter flex-1" onLayout={measureScreen}>
@@ -54,73 +55,57 @@ export function LineDiagram(props: LineDiagramProps): ReactElement {
         </Text>
       </View>
 
-      <ScrollView
+      <FlatList
         testID="line-diagram"
         tabIndex={0}
+        data={segments}
+        initialNumToRender={SEGMENTS_PER_SCREEN}
+        maxToRenderPerBatch={SEGMENTS_PER_SCREEN}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
-      >
-        <View className="px-gutter">
-          {closedGaps.length > 0 && (
-            <View className="pb-gap">
-              <Strip
-                icon="alert-triangle"
-                text={t('trains.closedSection')}
-                action={{ label: t('trains.details'), onPress: props.onOpenStatus }}
-              />
-            </View>
-          )}
-          {markers.size === 0 && (
-            <View className="pb-gap">
-              <Strip icon="info" text={t('trains.noTrains')} />
-            </View>
-          )}
-        </View>
-        {strands.map(({ stations, gaps }, strand) => (
-          <Fragment key={strand}>
-            {strand > 0 && gaps.length > 0 && (
-              <View className="px-gutter pb-2 pt-7">
-                <SectionTitle
-                  title={t('trains.branch', { from: nameOf(stations[0]), to: nameOf(stations[gaps.length]) })}
-                />
-              </View>
-            )}
-            {stations.map((station, place) => (
-              <Fragment key={place}>
-                <StationRow
-                  {...row}
-                  station={station}
-                  above={stateOf(gaps[place - 1])}
-                  below={stateOf(gaps[place])}
-                  markers={markers.get(rowKey(strand, 'station', place))}
-                  onOpenStation={onOpenStation}
-                />
-                {place < gaps.length && (
-                  <GapRow
-                    {...row}
-                    gap={gaps[place]}
-                    state={stateOf(gaps[place])}
-                    markers={markers.get(rowKey(strand, 'gap', place))}
-                  />
-                )}
-              </Fragment>
-            ))}
-            {stations.indexOf(stations[gaps.length]) < gaps.length && (
-              <View className="px-gutter pt-gap">
-                <Strip icon="repeat" text={t('trains.loop')} />
-              </View>
-            )}
-          </Fragment>
-        ))}
-        {line.stationIds.some((id) => names.station(id)?.hasDepartureBoard) && (
-          <View className="flex-row items-center gap-2 p-gutter">
-            <BoardMark />
-            <Text size="secondary" tone="muted" className="flex-1">
-              {t('trains.hasBoard')}
-            </Text>
-          </View>
+        maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 0 }}
+        renderItem={({ item: { strandIndex, index } }) => (
+          <DiagramSegment
+            line={line}
+            lanes={lanes}
+            strand={strands[strandIndex]}
+            isBranch={strandIndex > 0}
+            index={index}
+            closedGaps={closedGaps}
+            stationMarkers={markers.get(rowKey(strandIndex, 'station', index))}
+            gapMarkers={markers.get(rowKey(strandIndex, 'gap', index))}
+            onOpenTrain={onOpenTrain}
+            onOpenStation={onOpenStation}
+          />
         )}
-      </ScrollView>
+        ListHeaderComponent={
+          <View className="px-gutter">
+            {closedGaps.length > 0 && (
+              <View className="pb-gap">
+                <Strip
+                  icon="alert-triangle"
+                  text={t('trains.closedSection')}
+                  action={{ label: t('trains.details'), onPress: props.onOpenStatus }}
+                />
+              </View>
+            )}
+            {markers.size === 0 && (
+              <View className="pb-gap">
+                <Strip icon="info" text={t('trains.noTrains')} />
+              </View>
+            )}
+          </View>
+        }
+        ListFooterComponent={
+          hasBoardStation ? (
+            <View className="flex-row items-center gap-2 p-gutter">
+              <BoardMark />
+              <Text size="secondary" tone="muted" className="flex-1">
+                {t('trains.hasBoard')}
+              </Text>
+            </View>
+          ) : null
+        }
+      />
     </View>
   );
 }

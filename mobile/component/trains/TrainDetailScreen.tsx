@@ -35,14 +35,14 @@ export function TrainDetailScreen({ navigation, route }: StackProps<'TrainDetail
       footer={
         reservationUrl && (
           <>
+            <Text size="caption" tone="muted" capped className="text-center">
+              {t('trains.reserveHint')}
+            </Text>
             <Button
               label={t('trains.reserve')}
               iconAfter="external-link"
               onPress={() => openLink(reservationUrl)}
             />
-            <Text size="caption" tone="muted" capped className="text-center">
-              {t('trains.reserveHint')}
-            </Text>
           </>
         )
       }
