@@ -1,6 +1,6 @@
-import type { Timetable } from '@noriba/contract';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { Timetable, TimetableHour } from '@noriba/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useNames } from '@/i18n/useNames';
@@ -23,6 +23,7 @@ export function TimetableGrid({
   const { t } = useTranslation();
   const names = useNames();
   const clearance = useBottomClearance();
+  const listRef = useRef<FlashListRef<TimetableHour>>(null);
   const { hours } = timetable;
   const marks = useMemo(() => destinationMarks(hours, names.stationName), [hours, names]);
   const types = new Set(hours.flatMap((hour) => hour.departures.map((departure) => departure.type)));
@@ -56,10 +57,13 @@ export function TimetableGrid({
         </ScrollView>
       </View>
       <FlashList
+        ref={listRef}
         data={hours}
         tabIndex={0}
         testID="timetable-grid"
         initialScrollIndex={next?.row}
+        // `initialScrollIndex` uses estimated row heights, which are too small at large font scales.
+        onLoad={() => next && listRef.current?.scrollToIndex({ index: next.row, animated: false })}
         maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={({ hour }) => String(hour)}
         contentContainerStyle={{ paddingBottom: clearance }}
