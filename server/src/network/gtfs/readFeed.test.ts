@@ -70,6 +70,10 @@ describe('a feed as people save it', () => {
       'dates with slashes': everyTable((text) =>
         text.replace(/2027(\d\d)(\d\d)/g, (_, month, day) => `2027/${+month}/${+day}`),
       ),
+      'a date with an abbreviated month': changed('calendar_dates.txt', '20270111', '11-Jan-2027'),
+      'a date with a full month name': changed('calendar.txt', '20270101', '"January 01, 2027"'),
+      'an unambiguous day-first date': changed('calendar.txt', '20271231', '31.12.2027'),
+      'an unambiguous month-first date': changed('calendar.txt', '20271231', '12/31/2027'),
       'times without a leading zero': changed('stop_times.txt', /,05:/g, ',5:'),
       'times without seconds': changed('stop_times.txt', /:00,/g, ','),
       'a 12-hour clock': changed('stop_times.txt', /13:50:00/g, '1:50:00 PM'),

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@noriba/contract';
+import moment from 'moment-timezone';
 import { quoted } from '../problems';
 import type { Day } from '../types';
 
@@ -9,6 +10,7 @@ const ZERO = 48;
 const COLON = 58;
 const TIME = /^(\d{1,3}):([0-5]?\d)(?::([0-5]?\d)(?:\.0+)?)?(?:\s*([ap])\.?m\.?)?$/i;
 const DATE = /^(\d{4})(?:(\d\d)(\d\d)|[-/.年](\d\d?)[-/.月](\d\d?)日?(?:[ T]0?0:00(?::00)?)?)$/;
+const YEAR_LAST_FORMATS = ['D M YYYY', 'M D YYYY', 'D MMM YYYY', 'MMM D YYYY', 'D MMMM YYYY', 'MMMM D YYYY'];
 
 function unreadable(column: string, text: string, expected: string): ValueError {
   return new ValueError(`${column} is ${quoted(text)}; write ${expected}`);
@@ -59,11 +61,20 @@ export function parseTime(column: string, text: string): number {
   return hours * 3600 + Number(minutes) * 60 + Number(seconds);
 }
 
-/** Only with the year first: 01/02/2027 could be in January or in February. */
+/** Returns every distinct day that a date with the year last can mean: two for 01/02/2027. */
+function parseYearLastDate(text: string): Day[] {
+  const normalizedText = text.replace(/[-/., ]+/g, ' ').replace(/\b0(?=\d)/g, '');
+  const dates = YEAR_LAST_FORMATS.map((format) => moment.utc(normalizedText, format, 'en', true));
+  return [...new Set(dates.filter((date) => date.isValid()).map((date) => date.valueOf() / DAY_MS))];
+}
+
+/** Throws a `ValueError` if `text` is not a date, or is ambiguous. */
 export function parseDate(column: string, text: string): Day {
   const [year, month, day] = (DATE.exec(plainDigits(text)) ?? []).slice(1).filter(Boolean).map(Number);
   const date = new Date(Date.UTC(year, month - 1, day));
   if (date.getUTCMonth() === month - 1 && date.getUTCDate() === day) return date.getTime() / DAY_MS;
+  const candidateDays = parseYearLastDate(text);
+  if (candidateDays.length === 1) return candidateDays[0];
   throw unreadable(column, text, 'a date as year, month and day, such as 20270107 or 2027-01-07');
 }
 
