@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { Screen, useBottomClearance, usePullToRefresh, type ScreenProps } from './Screen';
 
+/** Points rendered beyond the viewport. Rows are cheap, and a larger buffer avoids blanks in a fast scroll. */
+const ROW_DRAW_DISTANCE = 600;
+
 interface ListScreenProps<Item> extends Omit<ScreenProps, 'scroll' | 'scrollRef'> {
   items: readonly Item[];
   /** Separate cards, or the rows of one card. */
@@ -24,6 +27,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
     <Screen header={header} footer={footer} scroll={false}>
       <FlashList
         data={items}
+        drawDistance={layout === 'rows' ? ROW_DRAW_DISTANCE : undefined}
         tabIndex={0}
         keyExtractor={keyOf}
         refreshControl={refreshControl}

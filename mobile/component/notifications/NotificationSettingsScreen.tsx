@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useNames } from '@/i18n/useNames';
 import { Picture } from '../common/art/Picture';
 import { Button } from '../common/Button';
-import { RowCard } from '../common/Card';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Header } from '../common/Header';
 import { LeadCard } from '../common/LeadCard';
 import { LineBadge } from '../common/LineBadge';
+import { ListScreen } from '../common/ListScreen';
 import { PermissionBanner } from '../common/PermissionBanner';
-import { Screen } from '../common/Screen';
 import { SectionTitle } from '../common/SectionTitle';
 import { ToggleRow } from '../common/ToggleRow';
 import type { StackProps } from '../types';
@@ -36,9 +35,20 @@ export function NotificationSettingsScreen({ navigation }: StackProps<'Notificat
   }
 
   return (
-    <Screen
+    <ListScreen
       header={<Header title={t('notifications.title')} onBack={navigation.goBack} />}
       footer={<Button label={t('common.save')} disabled={blocked} onPress={save} />}
+      layout="rows"
+      items={catalog.lines}
+      keyOf={(line) => line.id}
+      draw={({ id }) => (
+        <ToggleRow
+          leading={<LineBadge lineId={id} />}
+          label={lineName(id)}
+          value={draft.lineIds.includes(id)}
+          onChange={(enabled) => draft.setLine(id, enabled)}
+        />
+      )}
     >
       <PermissionBanner />
       <LeadCard
@@ -48,17 +58,6 @@ export function NotificationSettingsScreen({ navigation }: StackProps<'Notificat
       />
       <QuietHoursCard value={draft.quietHours} onChange={draft.setQuietHours} />
       <SectionTitle title={t('notifications.linesChosen', { chosen })} />
-      <RowCard>
-        {catalog.lines.map(({ id }) => (
-          <ToggleRow
-            key={id}
-            leading={<LineBadge lineId={id} />}
-            label={lineName(id)}
-            value={draft.lineIds.includes(id)}
-            onChange={(enabled) => draft.setLine(id, enabled)}
-          />
-        ))}
-      </RowCard>
       {step === 'asking' && (
         <ConfirmSheet
           title={t('notifications.unsavedTitle')}
@@ -68,6 +67,6 @@ export function NotificationSettingsScreen({ navigation }: StackProps<'Notificat
           onClose={() => setStep('editing')}
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }
