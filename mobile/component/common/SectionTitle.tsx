@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TextButton, type TextButtonProps } from './TextButton';
 
 interface SectionTitleProps {
   title: string;
   /** Stands at the right, such as "2 of 10". */
   note?: string;
-  action?: { label: string; spokenLabel?: string; onPress(): void };
+  action?: TextButtonProps;
 }
 
 export function SectionTitle({ title, note, action }: SectionTitleProps): ReactElement {
@@ -21,17 +21,7 @@ export function SectionTitle({ title, note, action }: SectionTitleProps): ReactE
           {note}
         </Text>
       ) : null}
-      {action && (
-        <Touchable
-          aria-label={action.spokenLabel ?? action.label}
-          onPress={() => action.onPress()}
-          className="min-h-touch min-w-touch items-end justify-center"
-        >
-          <Text size="secondary" weight="bold">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <TextButton {...action} />}
     </View>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TextButton, type TextButtonProps } from './TextButton';
 
 interface StripProps {
   icon: IconName;
   text: string;
-  action?: { label: string; onPress(): void };
+  action?: TextButtonProps;
 }
 
 /** A quiet grey line of information above a screen's content. */
@@ -18,16 +18,7 @@ export function Strip({ icon, text, action }: StripProps): ReactElement {
       <Text size="secondary" className="flex-1 py-2">
         {text}
       </Text>
-      {action && (
-        <Touchable
-          onPress={() => action.onPress()}
-          className="min-h-touch min-w-touch items-end justify-center"
-        >
-          <Text size="secondary" weight="bold">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <TextButton {...action} />}
     </View>
   );
 }
