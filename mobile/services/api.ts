@@ -36,6 +36,9 @@ function kept<T, Argument>(
   };
 }
 
+/** Query options that skip the refetch on mount if the cached response is under 30 seconds old. */
+export const REUSE_RECENT_RESPONSE = { refetchOnMountOrArgChange: 30 };
+
 export const useStatusQuery = kept('status', api.useStatusQuery);
 export const useIncidentQuery = kept('incident', api.useIncidentQuery);
 export const useAdvisoriesQuery = kept('advisories', api.useAdvisoriesQuery);

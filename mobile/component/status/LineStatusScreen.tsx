@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNames } from '@/i18n/useNames';
-import { useStatusQuery } from '@/services/api';
+import { REUSE_RECENT_RESPONSE, useStatusQuery } from '@/services/api';
 import { useAppSelector } from '@/store/hooks';
 import { selectSubscribedLineIds } from '@/store/subscriptionsSlice';
 import { EmptyState } from '../common/EmptyState';
@@ -19,7 +19,7 @@ import { LineRow } from './LineRow';
 export function LineStatusScreen({ navigation }: TabProps<'Status'>): ReactElement {
   const { t } = useTranslation();
   const { lines } = useNames().catalog;
-  const query = useStatusQuery();
+  const query = useStatusQuery(undefined, REUSE_RECENT_RESPONSE);
   const myLineIds = useAppSelector(selectSubscribedLineIds);
   const [filter, setFilter] = useState<'all' | 'mine'>('all');
   const counts = { all: lines.length, mine: lines.filter((line) => myLineIds.includes(line.id)).length };

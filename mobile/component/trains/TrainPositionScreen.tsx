@@ -3,7 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNames } from '@/i18n/useNames';
-import { usePositionsQuery, useStatusQuery } from '@/services/api';
+import { REUSE_RECENT_RESPONSE, usePositionsQuery, useStatusQuery } from '@/services/api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { positionLineChosen, selectPositionLineId } from '@/store/preferencesSlice';
 import { Picture } from '../common/art/Picture';
@@ -43,7 +43,7 @@ function LinePositions({
   const dispatch = useAppDispatch();
   const chosenId = useAppSelector(selectPositionLineId);
   const line = lines.find(({ id }) => id === chosenId) ?? lines[0];
-  const statuses = useStatusQuery().currentData?.value ?? [];
+  const statuses = useStatusQuery(undefined, REUSE_RECENT_RESPONSE).currentData?.value ?? [];
   const query = usePositionsQuery(line.id);
   useRefreshWhileVisible(query);
 
