@@ -1,7 +1,7 @@
 import { addDays, type Language } from '@noriba/contract';
 import 'moment/locale/ja';
 import { memoize } from '@/utils/memoize';
-import { zoned, type Zone } from '@/utils/zoned';
+import { toZonedMoment, type Zone } from '@/utils/toZonedMoment';
 import { translatorFor } from '.';
 
 /** An ISO instant, epoch milliseconds, or a `YYYY-MM-DD` date. */
@@ -41,7 +41,7 @@ export interface Formats {
 
 export function formatsFor(language: Language, zone: Zone): Formats {
   const t = translatorFor(language);
-  const toLocalMoment = memoize((when: When) => zoned(when, zone).locale(language));
+  const toLocalMoment = memoize((when: When) => toZonedMoment(when, zone).locale(language));
   const createFormatter = (pattern: string): ((when: When) => string) =>
     memoize((when) => toLocalMoment(when).format(pattern));
 
@@ -61,7 +61,7 @@ export function formatsFor(language: Language, zone: Zone): Formats {
     weekday: createFormatter('ddd'),
     timeKey: createFormatter('HH:mm'),
     timeOfDay: (timeKey) => timeKey.replace(/^0/, ''),
-    instantAt: (day, timeKey) => zoned(`${day}T${timeKey}`, zone).format(),
+    instantAt: (day, timeKey) => toZonedMoment(`${day}T${timeKey}`, zone).format(),
     stamp: (when, now) => (dateKey(when) === dateKey(now) ? time(when) : dateTime(when)),
     day(when, now) {
       const [day, today] = [dateKey(when), dateKey(now)];

@@ -4,7 +4,7 @@ import { useWording } from '@/i18n/useWording';
 import { useTimetableQuery } from '@/services/api';
 import { spoken } from '@/utils/joinParts';
 import { lineOfDirection } from '@/utils/lineOfDirection';
-import { zoned } from '@/utils/zoned';
+import { toZonedMoment } from '@/utils/toZonedMoment';
 import { FieldButton } from '../common/FieldButton';
 import { Icon } from '../common/Icon';
 import { LineBadge } from '../common/LineBadge';
@@ -26,7 +26,7 @@ export function StopTimetable({
   firstDirection,
 }: StopTimetableProps): ReactElement {
   const { t, names, formats, now } = useWording();
-  const local = zoned(now, names.catalog.operator);
+  const local = toZonedMoment(now, names.catalog.operator);
   const wallTime = { date: formats.dateKey(now), minutes: local.hour() * 60 + local.minute() };
   const [direction, setDirection] = useState(firstDirection);
   const [day, setDay] = useState(() => currentDayKind(holidays, wallTime));

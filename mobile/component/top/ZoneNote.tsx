@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWording } from '@/i18n/useWording';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectZoneNoteSeen, zoneNoteSeen } from '@/store/preferencesSlice';
-import { zoned } from '@/utils/zoned';
+import { toZonedMoment } from '@/utils/toZonedMoment';
 import { Strip } from '../common/Strip';
 
 /** Tells a rider whose phone keeps another zone's time, until they have acknowledged it. */
@@ -10,7 +10,8 @@ export function ZoneNote(): ReactElement | null {
   const { t, names, formats, now } = useWording();
   const dispatch = useAppDispatch();
   const seen = useAppSelector(selectZoneNoteSeen);
-  const sameZone = zoned(now, names.catalog.operator).utcOffset() === -new Date(now).getTimezoneOffset();
+  const sameZone =
+    toZonedMoment(now, names.catalog.operator).utcOffset() === -new Date(now).getTimezoneOffset();
   if (seen || sameZone) return null;
   return (
     <Strip

@@ -6,7 +6,7 @@ import { selectCatalog } from '@/store/catalogSlice';
 import { selectLanguage } from '@/store/preferencesSlice';
 import { selectClockOffset } from '@/store/sessionSlice';
 import { selectWatches } from '@/store/watchesSlice';
-import { zoned } from '@/utils/zoned';
+import { toZonedMoment } from '@/utils/toZonedMoment';
 import { serverNow } from '../serverClock';
 import type { AppThunk, RootState } from '../store';
 import type { Reminder } from '../types';
@@ -21,7 +21,7 @@ function reminderFor(watch: ExpressWatch, state: RootState): Reminder | null {
 
   const dueAt = reminderTime(Date.parse(watch.depTime), watch.reminderOffsetMin);
   const formats = formatsFor(language, operator);
-  const isSameDay = zoned(watch.depTime, operator).isSame(dueAt, 'day');
+  const isSameDay = toZonedMoment(watch.depTime, operator).isSame(dueAt, 'day');
   const time = isSameDay ? formats.time(watch.depTime) : formats.dateTime(watch.depTime);
   const station = stations.find(({ id }) => id === watch.depStationId)?.names[language];
   return {

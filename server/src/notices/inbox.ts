@@ -29,7 +29,7 @@ function wasFor(entry: Entry, periods: readonly Period[]): boolean {
   return isFor(entry, inForce ?? { ...periods[0], lineIds: [] });
 }
 
-function inboxReader({ db, network }: Core): (device: Device, after: number) => Promise<Inbox> {
+function createInboxReader({ db, network }: Core): (device: Device, after: number) => Promise<Inbox> {
   const { id, deviceId, lineIds } = noticeLog;
   const { placeholder } = sql;
   const upToHead = lte(id, placeholder('head'));
@@ -76,7 +76,7 @@ function inboxReader({ db, network }: Core): (device: Device, after: number) => 
 }
 
 export function inboxRoutes(api: Api, core: Core, devices: Devices): void {
-  const readInbox = inboxReader(core);
+  const readInbox = createInboxReader(core);
   api.get(
     '/notices',
     {

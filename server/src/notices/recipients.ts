@@ -16,7 +16,7 @@ interface Group extends Omit<Recipient, 'lineIds'> {
  * The addresses of the devices that a notice is for, by language. PostgreSQL picks out the followers of its
  * lines and gathers those that are alike, so a million devices cost the audience rule only a few calls.
  */
-export async function recipientsOf(
+export async function findRecipients(
   db: Database,
   entry: Entry,
   among: Among,

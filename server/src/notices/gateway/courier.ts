@@ -6,7 +6,7 @@ import type { Core } from '../../feature';
 import { chunksOf } from '../chunks';
 import { noticeOf } from '../entry';
 import { prepareFindEntry } from '../log';
-import { recipientsOf } from '../recipients';
+import { findRecipients } from '../recipients';
 import type { GatewayClient } from './client';
 import type { Parcel } from './parcels';
 
@@ -60,7 +60,7 @@ export function createCourier(core: Core, gateway: GatewayClient, mayPost: () =>
       const { entry, isSuperseded } = found;
       if (isLate && (isSuperseded || clock.now() - entry.createdAt.getTime() > OUT_OF_DATE_MS)) return null;
 
-      const recipients = await recipientsOf(db, entry, parcel.among, 'push_channel_id');
+      const recipients = await findRecipients(db, entry, parcel.among, 'push_channel_id');
       const batches = LANGUAGES.flatMap((language) => {
         const notice = noticeOf(entry, language, network.calendar);
         if (!notice) return [];

@@ -5,7 +5,7 @@ import { languagesOfDevices, type Devices } from '../../devices';
 import type { Core, Feature } from '../../feature';
 import { noticeOf, type Entry } from '../entry';
 import { entriesAfter, headOfLog, LOG_TOPIC } from '../log';
-import { recipientsOf } from '../recipients';
+import { findRecipients } from '../recipients';
 import type { Notices } from '../types';
 import { liveRoute } from './route';
 import { checkPulse, forEachRider, frameOf, send, type Rider } from './sockets';
@@ -44,7 +44,7 @@ export function createLive({ db, network, metrics }: Core, devices: Devices): Li
 
   async function addressLineNotice(entry: Entry): Promise<FramesByDevice> {
     const addressed: FramesByDevice = new Map();
-    const recipients = await recipientsOf(db, entry, [...connectedDevices()], 'device_id');
+    const recipients = await findRecipients(db, entry, [...connectedDevices()], 'device_id');
     for (const language of LANGUAGES) {
       const frames = framesOf(entry, language);
       for (const deviceId of recipients[language]) addressed.set(Number(deviceId), frames);

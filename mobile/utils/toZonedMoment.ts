@@ -9,7 +9,7 @@ export type Zone = Pick<Catalog['operator'], 'timeZone' | 'zoneRules'>;
 let loadedRules = '';
 
 /** An instant in the operator's zone. Text without an offset is read as wall time there. */
-export function zoned(instant: string | number, zone: Zone): Moment {
+export function toZonedMoment(instant: string | number, zone: Zone): Moment {
   if (zone.zoneRules !== loadedRules) {
     moment.tz.add(zone.zoneRules);
     loadedRules = zone.zoneRules;
